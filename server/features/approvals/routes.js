@@ -1,0 +1,42 @@
+import { MANAGEMENT, STAFF } from '../../../domain/roles.js';
+import { idParams, oneOf, pageQuery, reasonBody, text } from '../../../domain/schemas/fields.js';
+import { decideApproval, listApprovals, readApproval } from './approvals.js';
+
+export const routes = [
+  {
+    method: 'GET',
+    url: '/approvals',
+    access: STAFF,
+    summary: 'List approvals, newest first',
+    query: pageQuery.extend({
+      status: oneOf(['pending', 'approved', 'rejected']).optional(),
+      type: text(20).optional(),
+    }),
+    read: (db, { caller, query }) => listApprovals(db, caller, query),
+  },
+  {
+    method: 'GET',
+    url: '/approvals/:id',
+    access: STAFF,
+    summary: 'Read an approval',
+    params: idParams,
+    read: (db, { caller, params }) => readApproval(db, caller, params.id),
+  },
+  {
+    method: 'POST',
+    url: '/approvals/:id/approve',
+    access: MANAGEMENT,
+    summary: 'Approve a request',
+    params: idParams,
+    write: (tx, { caller, params }) => decideApproval(tx, caller, params.id, { status: 'approved' }),
+  },
+  {
+    method: 'POST',
+    url: '/approvals/:id/reject',
+    access: MANAGEMENT,
+    summary: 'Reject a request, with a reason',
+    params: idParams,
+    body: reasonBody,
+    write: (tx, { caller, params, body }) => decideApproval(tx, caller, params.id, { status: 'rejected', ...body }),
+  },
+];

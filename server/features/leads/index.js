@@ -1,0 +1,16 @@
+import { checkDeadlines, cleanseIdleLeads } from './deadline-check.js';
+import { dispatchWaitingLeads, retryUnmatchedLeads } from './dispatching.js';
+import { NOTICED_EVENTS, tellOfLeadEvents } from './lead-notices.js';
+import { keepMergedHistory } from './merging.js';
+import { routes } from './routes.js';
+
+export default {
+  name: 'leads',
+  routes,
+  jobs: [checkDeadlines, cleanseIdleLeads, dispatchWaitingLeads],
+  subscriptions: [
+    [['lead.merged'], keepMergedHistory],
+    [['configuration.changed'], retryUnmatchedLeads],
+    [NOTICED_EVENTS, tellOfLeadEvents],
+  ],
+};

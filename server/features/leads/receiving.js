@@ -1,0 +1,92 @@
+import { after, DAY } from '../../../domain/calendar.js';
+import { canMove, isOpen, isOpenInStore } from '../../../domain/lifecycle.js';
+import { distinct, groupBy } from '../../platform/collections.js';
+import { isAny } from '../../platform/database/rows.js';
+import { reopenLeads } from './closing.js';
+import { indexContacts } from './contact-index.js';
+import { contactsOf, lockWhere, phonesOf, placeOf, POOL } from './lead-rows.js';
+import { addPhones, fillBlanks } from './merging.js';
+
+/** Creates a lead in a store, or in the pool, where cleansing starts at once. */
+export function createLead(batch, fields) {
+  const { sources, stores } = batch.rules;
+  const region = fields.region ?? sources.get(fields.sourceId).region ?? stores.get(fields.storeId)?.region;
+  const name = fields.name ?? fields.phone ?? fields.email;
+  const lead = batch.create({ ...fields, name, region, arrivedAt: fields.storeId ? batch.now : null });
+  if (!lead.storeId) batch.move(lead, 'startCleansing');
+  batch.note(lead, 'lead.created', {
+    sourceId: lead.sourceId,
+    score: lead.score,
+    rating: lead.rating,
+    to: lead.status,
+  });
+  return lead;
+}
+
+const latest = (leads, timeOf) => leads.toSorted((a, b) => timeOf(b) - timeOf(a))[0];
+
+function bestMatch(matches) {
+  return (
+    matches.find((lead) => lead.openOrders > 0) ??
+    latest(matches.filter(isOpenInStore), (lead) => lead.lastFollowUpAt ?? 0) ??
+    matches.find(isOpen) ??
+    latest(matches, (lead) => lead.statusSince)
+  );
+}
+
+function reopensInItsStore({ rules, now }, lead) {
+  const isRecent = after(lead.statusSince, rules.settings.reopenInStoreDays * DAY) >= now;
+  return rules.stores.get(lead.storeId)?.active && (lead.status === 'converted' || isRecent);
+}
+
+/** The lead that takes an enquiry. A long-closed one goes back to the pool, unless the pool has this customer. */
+function leadToJoin(batch, matches, index, storeId) {
+  const lead = bestMatch(matches);
+  if (storeId || !canMove(lead, 'reopen') || !lead.storeId || reopensInItsStore(batch, lead)) return lead;
+  return (
+    index.holderIn(POOL, contactsOf(lead)) ?? Object.assign(lead, { storeId: null, ownerId: null, arrivedAt: null })
+  );
+}
+
+async function joinLead(batch, lead, enquiry, index) {
+  if (canMove(lead, 'reopen')) await reopenLeads(batch, [lead], 'enquiry');
+  const filled = fillBlanks(lead, enquiry);
+  addPhones(lead, phonesOf(enquiry), index);
+  lead.enquiries += 1;
+  const { sourceId, model, notes, campaign } = enquiry;
+  batch.note(lead, 'lead.enquired', { sourceId, model, notes, campaign, filled });
+}
+
+/**
+ * Takes in enquiries from outside systems and files, and answers `{ lead, outcome }` for each: `created` or `merged`.
+ * An enquiry has lead fields, with `sourceId`, `otherPhones`, and an E.164 `phone` or an `email`.
+ * With `storeId` the leads go to that store and match only its leads.
+ */
+export async function receiveEnquiries(batch, enquiries, { storeId = null } = {}) {
+  const contacts = distinct(enquiries.flatMap((enquiry) => [...phonesOf(enquiry), enquiry.email ?? []].flat()));
+  const index = await indexContacts(batch, contacts, storeId);
+
+  // An email identifies a customer only where one side has no phone.
+  const loneEmails = enquiries.filter(({ phone }) => !phone).map(({ email }) => email);
+  const sharingEmail = loneEmails.length > 0 ? batch.adopt(await lockWhere(batch.tx, isAny('email', loneEmails))) : [];
+  const byEmail = groupBy(sharingEmail, ({ email }) => email);
+
+  const received = [];
+  for (const enquiry of enquiries) {
+    const tags = distinct([...(enquiry.tags ?? []), ...batch.rules.findTags(enquiry.notes)]);
+    const byContact = [...phonesOf(enquiry), enquiry.email].flatMap((contact) => index.holdersOf(contact));
+    const candidates = [...byContact, ...((!enquiry.phone && byEmail.get(enquiry.email)) || [])];
+    const matches = candidates.filter((lead) => !storeId || placeOf(lead) === storeId);
+
+    const lead =
+      matches.length > 0
+        ? leadToJoin(batch, matches, index, storeId)
+        : createLead(batch, { ...enquiry, tags, storeId });
+    if (matches.length > 0) await joinLead(batch, lead, { ...enquiry, tags }, index);
+    else index.add(lead);
+    if (loneEmails.length > 0 && lead.email)
+      byEmail.set(lead.email, distinct([...(byEmail.get(lead.email) ?? []), lead]));
+    received.push({ lead, outcome: matches.length > 0 ? 'merged' : 'created' });
+  }
+  return received;
+}

@@ -1,0 +1,108 @@
+import { z } from 'zod';
+import { CALL_RESULTS, STATUSES } from '../../../domain/lifecycle.js';
+import { ADMINS, MANAGEMENT, STAFF } from '../../../domain/roles.js';
+import {
+  flag,
+  id,
+  idParams,
+  ids,
+  oneOf,
+  optionalText,
+  pageQuery,
+  reasonBody,
+  text,
+} from '../../../domain/schemas/fields.js';
+import { followUpSchema, leadEntrySchema } from '../../../domain/schemas/leads.js';
+import { RATINGS } from '../../../domain/scoring.js';
+import { assignMany, cleanseMany, dispatchMany, recallMany } from './bulk-actions.js';
+import { enterLead } from './entry.js';
+import { listFollowUps, logFollowUp } from './follow-ups.js';
+import { listLeads, readLead, VIEWS } from './queries.js';
+import { readTimeline } from './timeline.js';
+
+const leadFilters = z
+  .object({
+    q: text(100),
+    status: oneOf(STATUSES),
+    rating: oneOf(RATINGS),
+    sourceId: id,
+    ownerId: id,
+    storeId: id,
+    tag: text(40).toLowerCase(),
+    pool: flag,
+    view: oneOf(Object.keys(VIEWS)),
+  })
+  .partial();
+
+const bulkAction = (name, access, summary, fields, action) => ({
+  method: 'POST',
+  url: `/leads/${name}`,
+  access,
+  summary: `${summary}, with an outcome for each lead`,
+  body: z.object({ leadIds: ids(), ...fields }),
+  write: (tx, { caller, body }) => action(tx, caller, body),
+});
+
+export const routes = [
+  {
+    method: 'GET',
+    url: '/leads',
+    access: STAFF,
+    summary: 'List and search leads, newest first',
+    query: pageQuery.extend(leadFilters.shape),
+    read: (db, { caller, query }) => listLeads(db, caller, query),
+  },
+  {
+    method: 'POST',
+    url: '/leads',
+    access: STAFF,
+    summary: 'Enter a lead',
+    body: leadEntrySchema,
+    status: 201,
+    write: async (tx, { caller, body }) => readLead(tx, caller, (await enterLead(tx, caller, body)).id),
+  },
+  {
+    method: 'GET',
+    url: '/leads/:id',
+    access: STAFF,
+    summary: 'Read a lead, with its score breakdown',
+    params: idParams,
+    read: (db, { caller, params }) => readLead(db, caller, params.id),
+  },
+  {
+    method: 'GET',
+    url: '/leads/:id/timeline',
+    access: STAFF,
+    summary: "A lead's history, newest first",
+    params: idParams,
+    query: pageQuery,
+    read: (db, { caller, params, query }) => readTimeline(db, caller, params.id, query),
+  },
+  bulkAction('assign', MANAGEMENT, 'Give leads an owner', { ownerId: id }, assignMany),
+  bulkAction(
+    'cleanse',
+    MANAGEMENT,
+    'Record a call result by hand',
+    { result: oneOf(CALL_RESULTS), note: optionalText(2000) },
+    cleanseMany,
+  ),
+  bulkAction('dispatch', ADMINS, 'Send pool leads to a store', { storeId: id }, dispatchMany),
+  bulkAction('recall', ADMINS, 'Take leads back into the pool', reasonBody.shape, recallMany),
+  {
+    method: 'GET',
+    url: '/follow-ups',
+    access: STAFF,
+    summary: 'List follow-ups, newest first',
+    query: pageQuery.extend({ leadId: id.optional() }),
+    read: (db, { caller, query }) => listFollowUps(db, caller, query),
+  },
+  {
+    method: 'POST',
+    url: '/follow-ups',
+    access: STAFF,
+    summary: 'Log a follow-up, which sets the next deadline and task',
+    body: followUpSchema,
+    status: 201,
+    write: (tx, { caller, body }) => logFollowUp(tx, caller, body),
+  },
+];

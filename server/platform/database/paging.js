@@ -1,0 +1,32 @@
+import { sql } from 'kysely';
+import { invalid } from '../errors.js';
+
+function decodeCursor(cursor, length) {
+  try {
+    const values = JSON.parse(Buffer.from(cursor, 'base64url'));
+    if (Array.isArray(values) && values.length === length) return values.map(String);
+  } catch {
+    // Refused below, like any other cursor that this list did not give.
+  }
+  throw invalid({ cursor: 'Use the nextCursor of the previous page' });
+}
+
+/**
+ * One page of a query as `{ items, nextCursor }`. It seeks by the `by` columns, so a late page costs the same as the first.
+ * They must be selected under their own names, hold no nulls and end in a unique one.
+ */
+export async function pageOf(query, { limit, cursor }, { by, direction = 'desc' }) {
+  let ordered = by.reduce((sorted, column) => sorted.orderBy(column, direction), query);
+  if (cursor) {
+    const columns = sql.join(by.map((column) => sql.ref(column)));
+    const beyond = sql.raw(direction === 'desc' ? '<' : '>');
+    ordered = ordered.where(sql`(${columns}) ${beyond} (${sql.join(decodeCursor(cursor, by.length))})`);
+  }
+
+  const rows = await ordered.limit(limit + 1).execute();
+  if (rows.length <= limit) return { items: rows, nextCursor: null };
+  const position = by.map((column) => rows[limit - 1][column.split('.').at(-1)]);
+  return { items: rows.slice(0, limit), nextCursor: Buffer.from(JSON.stringify(position)).toString('base64url') };
+}
+
+export const mapPage = (page, present) => ({ ...page, items: page.items.map((item) => present(item)) });

@@ -1,0 +1,39 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import pg from 'pg';
+
+const RECONNECT_MS = 1000;
+
+/** A PostgreSQL server, shared by any number of API processes. */
+export function openPostgres(connectionString, log) {
+  const pool = new pg.Pool({ connectionString, max: 10, connectionTimeoutMillis: 10_000 });
+  const onLostConnection = (err) => log.warn({ err }, 'A database connection was lost');
+  pool.on('error', onLostConnection);
+  pool.on('connect', (client) => client.on('error', onLostConnection));
+  let listener, closed;
+
+  /** Hears a channel on a connection of its own. `onGap` runs after a reconnection, since messages were missed. */
+  async function listen(channel, onMessage, onGap) {
+    const client = new pg.Client({ connectionString });
+    client.on('error', onLostConnection);
+    client.on('notification', ({ payload }) => onMessage(payload));
+    await client.connect();
+    await client.query(`listen ${channel}`);
+    listener = client;
+    if (closed) return client.end();
+
+    client.once('end', async () => {
+      while (!closed) {
+        await sleep(RECONNECT_MS, null, { ref: false });
+        const isBack = await listen(channel, onMessage, onGap).then(() => true, onLostConnection);
+        if (isBack) return onGap();
+      }
+    });
+  }
+
+  async function close() {
+    closed = true;
+    await listener?.end();
+  }
+
+  return { pool, listen, close };
+}

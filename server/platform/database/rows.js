@@ -1,0 +1,72 @@
+import { sql } from 'kysely';
+
+const toColumn = (field) => field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+
+/** The records as one JSON parameter that the table's own row type decodes, so any number of them is one statement. */
+function recordset(table, records, fields) {
+  const columns = fields.map(toColumn);
+  const rows = records.map((record) => {
+    const row = {};
+    for (const [index, field] of fields.entries()) row[columns[index]] = record[field] ?? undefined;
+    return row;
+  });
+  return sql`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(rows)}::json)`;
+}
+
+/** An insert of all the records, to which `onConflict` or `returning` can be added. Missing fields become null. */
+export function insertQuery(db, table, records, fields = Object.keys(records[0])) {
+  return db
+    .insertInto(table)
+    .columns(fields)
+    .expression(
+      sql`select ${sql.raw(fields.map((field) => `"${toColumn(field)}"`).join())} from ${recordset(table, records, fields)}`,
+    );
+}
+
+export async function insertRows(db, table, records, fields) {
+  if (records.length > 0) await insertQuery(db, table, records, fields).execute();
+}
+
+/** Writes `fields` of each record to the row with its id. */
+export async function updateRows(db, table, records, fields) {
+  if (records.length === 0) return;
+  await db
+    .updateTable(table)
+    .from(recordset(table, records, ['id', ...fields]).as('changed'))
+    .set(Object.fromEntries(fields.map((field) => [field, sql.ref(`changed.${field}`)])))
+    .whereRef(`${table}.id`, '=', 'changed.id')
+    // The planner cannot see into the recordset, and without this may scan the whole table.
+    .where(
+      isAny(
+        `${table}.id`,
+        records.map(({ id }) => id),
+      ),
+    )
+    .execute();
+}
+
+/** `column` equals one of the values. Unlike `in`, it takes one parameter and an empty list. */
+export const isAny = (column, values) => sql`${sql.ref(column)} = any(${values})`;
+
+/** `column` holds `text` anywhere, with no character of `text` acting as a wildcard. */
+export const containsText = (column, text) => sql`${sql.ref(column)} like ${`%${text.replace(/[\\%_]/g, '\\$&')}%`}`;
+
+/** Narrows a query to the rows that equal each filter that was given. */
+export function whereGiven(query, filters) {
+  return Object.entries(filters)
+    .filter(([, value]) => value !== undefined)
+    .reduce((narrowed, [column, value]) => narrowed.where(column, value === null ? 'is' : '=', value), query);
+}
+
+export const findRow = (db, table, id) => db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
+export const lockRow = (tx, table, id) =>
+  tx.selectFrom(table).selectAll().where('id', '=', id).forUpdate().executeTakeFirst();
+export const insertRow = (db, table, record) =>
+  insertQuery(db, table, [record]).returningAll().executeTakeFirstOrThrow();
+
+/** Writes the given fields to one row and gives the row as it now is. */
+export async function updateRow(db, table, id, changes) {
+  const fields = Object.keys(changes).filter((field) => changes[field] !== undefined);
+  if (fields.length > 0) await updateRows(db, table, [{ ...changes, id }], fields);
+  return findRow(db, table, id);
+}

@@ -1,0 +1,95 @@
+import { createRequire } from 'node:module';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import swaggerUi from '@fastify/swagger-ui';
+import websocket from '@fastify/websocket';
+import Fastify, { LogController } from 'fastify';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import { sql } from 'kysely';
+import { notFound } from '../errors.js';
+import { answerError } from './error-handler.js';
+import { addRoutes, PUBLIC } from './routes.js';
+import { webApp } from './web-app.js';
+
+const { version } = createRequire(import.meta.url)('../../../package.json');
+const BODY_LIMIT_BYTES = 1024 * 1024;
+
+const SECURITY_HEADERS = {
+  contentSecurityPolicy: {
+    directives: {
+      scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+      imgSrc: ["'self'", 'data:', 'blob:'],
+      connectSrc: ["'self'", 'data:', 'blob:'],
+      // TLS belongs to the proxy, and a trial on a local network has none.
+      upgradeInsecureRequests: null,
+    },
+  },
+};
+
+const OPENAPI = {
+  openapi: '3.1.0',
+  info: { title: 'Forecourt', version },
+  components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+};
+
+const serviceRoutes = (app) => [
+  {
+    method: 'GET',
+    url: '/health',
+    access: PUBLIC,
+    summary: 'Answers 200 when the server and its database are ready',
+    read: (db) => sql`select 1`.execute(db).then(() => ({ status: 'ok' })),
+  },
+  { method: 'GET', url: '/openapi.json', access: PUBLIC, summary: 'This document', read: async () => app.swagger() },
+];
+
+/** Logs the route's pattern, never its address: paths and queries hold names, phones, codes and tokens. */
+function logRequest(request, reply, done) {
+  const { method, routeOptions, caller } = request;
+  const ms = Math.round(reply.elapsedTime);
+  request.log.info({ method, route: routeOptions.url, status: reply.statusCode, ms, caller: caller?.id }, 'request');
+  done();
+}
+
+/** Builds the HTTP app from the features, without listening. */
+export async function buildApp(features, context) {
+  const app = Fastify({
+    loggerInstance: context.log,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: BODY_LIMIT_BYTES,
+    frameworkErrors: answerError,
+    routerOptions: { maxParamLength: 1000 },
+  });
+  app.decorateRequest('caller', null).decorateRequest('prepared', null);
+  app.setValidatorCompiler(validatorCompiler);
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler((request, reply) => answerError(notFound('address'), request, reply));
+  app.addHook('onResponse', logRequest);
+
+  // An action such as sign-out has no body, yet many clients still label it JSON.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text, done) => {
+    request.rawBody = text;
+    parseJson(request, text || '{}', done);
+  });
+
+  await app.register(helmet, SECURITY_HEADERS);
+  // Tokens travel in a header, never a cookie, so another origin gains nothing.
+  await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
+  await app.register(rateLimit, { global: false });
+  await app.register(websocket, { options: { maxPayload: 4096 } });
+  await app.register(swagger, { openapi: OPENAPI, transform: jsonSchemaTransform });
+  await app.register(swaggerUi, { routePrefix: '/docs' });
+  await app.register(webApp);
+
+  const authenticators = features.flatMap((feature) => feature.authenticate ?? []);
+  for (const { name, routes, setUp } of [{ name: 'service', routes: serviceRoutes(app) }, ...features]) {
+    await app.register(async (scope) => {
+      await setUp?.(scope, context);
+      addRoutes(scope, routes, { tag: name, context, authenticators });
+    });
+  }
+  return app;
+}
