@@ -1,0 +1,40 @@
+import { useFonts } from 'expo-font';
+import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider, useSelector } from 'react-redux';
+import { Toast } from './src/components/Toast';
+import { FONT_FILES } from './src/constants/fonts';
+import { layout } from './src/constants/theme';
+import './src/lib/i18n';
+import { AppNavigator } from './src/navigation/AppNavigator';
+import { restoreSession } from './src/redux/session';
+import { createStore } from './src/redux/store';
+import { Entrance } from './src/screens/SignIn/Entrance';
+
+function Gate() {
+  const { isRestored, token, profile } = useSelector((state) => state.session);
+  const [hasFonts, fontError] = useFonts(FONT_FILES);
+  // A browser draws with a system font until ours arrives; a phone cannot.
+  if (!isRestored || !(hasFonts || fontError || Platform.OS === 'web')) return null;
+  return token ? <AppNavigator key={profile.user.id} /> : <Entrance />;
+}
+
+export function App() {
+  const [store] = useState(createStore);
+  useEffect(() => {
+    store.dispatch(restoreSession());
+  }, [store]);
+
+  return (
+    <Provider store={store}>
+      <GestureHandlerRootView style={layout.fill}>
+        <SafeAreaProvider>
+          <Gate />
+          <Toast />
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </Provider>
+  );
+}

@@ -1,0 +1,101 @@
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, layout, radius, space } from '../constants/theme';
+import { useIsWide } from '../utils/useIsWide';
+import { useKeyboardHeight } from '../utils/useKeyboardHeight';
+import { Button, IconButton } from './Button';
+import { Text } from './Text';
+
+/** Rises over a scrim and hugs its content; on a wide screen it is a dialog. It is open for as long as it is mounted. */
+export function Sheet({ title, subtitle, onClose, footer, children }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  const isWide = useIsWide();
+
+  return (
+    <Modal
+      transparent
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+      aria-label={title}
+    >
+      <View
+        style={[
+          styles.scrim,
+          isWide && styles.wideScrim,
+          { paddingTop: insets.top + space.huge, paddingBottom: keyboardHeight },
+        ]}
+      >
+        <Pressable style={StyleSheet.absoluteFill} onPress={onClose} tabIndex={-1} aria-hidden />
+        <View style={[styles.sheet, isWide && styles.dialog, !keyboardHeight && { paddingBottom: insets.bottom }]}>
+          <View style={styles.handle} />
+          <View style={[layout.row, styles.header]}>
+            <View style={layout.grow}>
+              <Text variant="title" role="heading" aria-level={2}>
+                {title}
+              </Text>
+              {subtitle && (
+                <Text variant="caption" lines={2}>
+                  {subtitle}
+                </Text>
+              )}
+            </View>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </View>
+          <ScrollView
+            style={styles.body}
+            contentContainerStyle={layout.content}
+            keyboardShouldPersistTaps="handled"
+            tabIndex={0}
+          >
+            {children}
+          </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+/** A yes-or-no question. `Alert` does nothing on the web, so the app asks all its questions with this. */
+export function ConfirmSheet({ title, message, confirmTitle, danger, onConfirm, onClose }) {
+  const { t } = useTranslation();
+  const footer = (
+    <View style={layout.wrap}>
+      <Button kind="outline" grow title={t('common.cancel')} onPress={onClose} />
+      <Button kind={danger ? 'danger' : 'primary'} grow title={confirmTitle} onPress={onConfirm} />
+    </View>
+  );
+  return (
+    <Sheet title={title} onClose={onClose} footer={footer}>
+      <Text>{message}</Text>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  wideScrim: { justifyContent: 'center', alignItems: 'center' },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.page,
+  },
+  dialog: { width: 560, marginBottom: space.huge, borderRadius: radius.sheet },
+  handle: {
+    alignSelf: 'center',
+    width: 44,
+    height: 5,
+    marginTop: space.sm,
+    borderRadius: radius.round,
+    backgroundColor: colors.border,
+  },
+  header: { paddingHorizontal: space.lg, paddingTop: space.sm },
+  body: { flexGrow: 0 },
+  footer: { padding: space.lg, paddingTop: space.sm, gap: space.sm },
+});

@@ -1,0 +1,2 @@
+/** Crashlytics has no web SDK. */
+export function startCrashReports() {}

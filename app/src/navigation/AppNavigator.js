@@ -1,0 +1,102 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ErrorBoundary } from '../components/ErrorBoundary';
+import { layout } from '../constants/theme';
+import { i18n } from '../lib/i18n';
+import { useProfile } from '../redux/session';
+import { useLiveUpdates } from '../redux/useLiveUpdates';
+import { useIsWide } from '../utils/useIsWide';
+import { AREAS } from './areas';
+import { AreasContext, useScreens } from './AreasContext';
+import { BottomBar } from './BottomBar';
+import { linkingOf, screensOfRole } from './screensOfRole';
+import { SideRail } from './SideRail';
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+const NO_HEADER = { headerShown: false };
+const PRELOAD_AFTER_MS = 1500;
+
+const guarded = ({ route, children }) => (
+  <ErrorBoundary title={i18n.t(`screens.${route.name}`)}>{children}</ErrorBoundary>
+);
+
+function RoleTabs() {
+  const tabs = useScreens().filter(({ isTab }) => isTab);
+  return (
+    <Tab.Navigator
+      screenOptions={NO_HEADER}
+      screenLayout={guarded}
+      tabBar={(props) => <BottomBar {...props} />}
+      backBehavior="fullHistory"
+    >
+      {tabs.map(({ name, component }) => (
+        <Tab.Screen key={name} name={name} component={component} />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+/** Fetches the role's on-demand screens soon after sign-in, so that they open offline too. */
+function usePreloaded(screens) {
+  useEffect(() => {
+    const timer = setTimeout(() => Promise.allSettled(screens.map(({ area }) => area.load?.())), PRELOAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [screens]);
+}
+
+/** The signed-in app. A role has only its own screens. */
+export function AppNavigator() {
+  const { t } = useTranslation();
+  const { role } = useProfile();
+  const isWide = useIsWide();
+  const container = useNavigationContainerRef();
+  const [current, setCurrent] = useState();
+  const context = useMemo(() => ({ areas: AREAS, screens: screensOfRole(AREAS, role) }), [role]);
+  const linking = useMemo(() => linkingOf(context.screens), [context]);
+  const noteRoute = () => setCurrent(container.getCurrentRoute()?.name);
+  useLiveUpdates();
+  usePreloaded(context.screens);
+
+  return (
+    <AreasContext value={context}>
+      <StatusBar style="dark" />
+      <NavigationContainer
+        ref={container}
+        linking={linking}
+        onReady={noteRoute}
+        onStateChange={noteRoute}
+        documentTitle={{
+          formatter: (_options, route) => `${t(`screens.${route?.name}`, '')} · ${t('common.appName')}`,
+        }}
+      >
+        <View style={styles.frame}>
+          {isWide && <SideRail current={current} />}
+          <View style={layout.grow}>
+            <Stack.Navigator screenOptions={NO_HEADER}>
+              <Stack.Screen name="Tabs" component={RoleTabs} />
+              {context.screens
+                .filter(({ isTab }) => !isTab)
+                .map(({ name, component }) => (
+                  <Stack.Screen
+                    key={name}
+                    name={name}
+                    component={component}
+                    layout={guarded}
+                    getId={({ params }) => params?.id}
+                  />
+                ))}
+            </Stack.Navigator>
+          </View>
+        </View>
+      </NavigationContainer>
+    </AreasContext>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { flex: 1, flexDirection: 'row' } });

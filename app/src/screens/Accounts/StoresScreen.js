@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { storeSchema } from '../../../../domain/schemas/accounts';
+import { Badge } from '../../components/Badge';
+import { RowCard } from '../../components/Card';
+import { ToggleField } from '../../components/form/ChoiceFields';
+import { EditSheet } from '../../components/form/EditSheet';
+import { NumberField, TextField } from '../../components/form/TextFields';
+import { useSaveForm } from '../../components/form/useSaveForm';
+import { RecordListScreen } from '../../components/RecordListScreen';
+import { useAddStore, useChangeStore, useStores } from '../../redux/endpoints/accounts';
+import { joinParts } from '../../utils/joinParts';
+import { useFormat } from '../../utils/useFormat';
+
+function StoreSheet({ store, onClose }) {
+  const { t } = useTranslation();
+  const [addStore, changeStore] = [useAddStore(), useChangeStore()];
+  const form = useSaveForm({
+    schema: storeSchema,
+    defaults: { name: '', region: '', discountThreshold: null, timeZone: null, active: true, ...store },
+    save: (values) => (store.id ? changeStore({ ...values, id: store.id }) : addStore(values)).then(onClose),
+  });
+  return (
+    <EditSheet form={form} title={store.name ?? t('stores.add')} onClose={onClose}>
+      <TextField form={form} name="name" label={t('common.name')} />
+      <TextField form={form} name="region" label={t('leads.field.region')} />
+      <NumberField
+        form={form}
+        name="discountThreshold"
+        label={t('stores.threshold')}
+        hint={t('stores.thresholdHint')}
+      />
+      <TextField
+        form={form}
+        name="timeZone"
+        label={t('locale.timeZone')}
+        hint={t('stores.timeZoneHint')}
+        autoCapitalize="none"
+        nullable
+      />
+      <ToggleField form={form} name="active" label={t('common.active')} hint={t('stores.activeHint')} />
+    </EditSheet>
+  );
+}
+
+export function StoresScreen() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <RecordListScreen
+      title={t('screens.Stores')}
+      query={useStores()}
+      empty={{ icon: 'storefront-outline', title: t('stores.none'), hint: t('stores.noneHint') }}
+      editor={(store, close) => <StoreSheet store={store} onClose={close} />}
+      row={(store, edit) => (
+        <RowCard
+          icon="storefront-outline"
+          tone="teal"
+          title={store.name}
+          details={[
+            joinParts(store.region, store.timeZone),
+            t('stores.thresholdLine', { amount: format.money(store.discountThreshold) }),
+          ]}
+          aside={!store.active && <Badge text={t('common.inactive')} />}
+          onPress={edit}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export { AccountScreen } from './AccountScreen';
+export { StaffScreen } from './StaffScreen';
+export { StoresScreen } from './StoresScreen';

@@ -1,0 +1,8 @@
+import { ADMINS } from '../../../../domain/roles';
+import { ROUTING_ACTIONS } from './routingActions';
+import { PoolScreen } from './PoolScreen';
+
+export default {
+  screens: { Pool: { path: 'pool', roles: ADMINS, tabFor: ADMINS, icon: 'funnel', component: PoolScreen } },
+  bulkActions: ROUTING_ACTIONS,
+};

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { CALL_RESULTS, canMove, isOpenInStore } from '../../../../domain/lifecycle';
+import { ADMINS, MANAGEMENT } from '../../../../domain/roles';
+import { ChoiceSheet } from '../../components/ChoiceSheet';
+import { ReasonSheet } from '../../components/form/ReasonSheet';
+import { useAllUsers, useStores } from '../../redux/endpoints/accounts';
+import { useAssignLeads, useCleanseLeads, useDispatchLeads, useRecallLeads } from '../../redux/endpoints/leads';
+
+/** The props that every action's sheet shares, and `run(fields)`, which sends the command for its leads. */
+function useAction(name, send, { leads, onDone, onClose }) {
+  const { t } = useTranslation();
+  const subtitle = leads.length === 1 ? leads[0].name : t('leads.count', { count: leads.length });
+  const run = async (fields) => onDone(await send({ leadIds: leads.map(({ id }) => id), ...fields }));
+  return { t, run, sheet: { title: t(`bulk.${name}.title`), subtitle, onClose } };
+}
+
+function AssignSheet(props) {
+  const { t, run, sheet } = useAction('assign', useAssignLeads(), props);
+  const staff = useAllUsers({ storeId: props.leads.find(isOpenInStore)?.storeId, active: true });
+  const options = staff.items.map(({ id, name, role }) => ({ value: id, label: name, detail: t(`roles.${role}`) }));
+  return <ChoiceSheet {...sheet} query={staff} options={options} onChoose={(ownerId) => run({ ownerId })} />;
+}
+
+function CleanseSheet(props) {
+  const { t, run, sheet } = useAction('cleanse', useCleanseLeads(), props);
+  const options = CALL_RESULTS.map((value) => ({
+    value,
+    label: t(`callResults.${value}`),
+    detail: t(`bulk.cleanse.effect.${value}`),
+  }));
+  return <ChoiceSheet {...sheet} options={options} onChoose={(result) => run({ result })} />;
+}
+
+function DispatchSheet(props) {
+  const { run, sheet } = useAction('dispatch', useDispatchLeads(), props);
+  const stores = useStores();
+  const options = stores.items
+    .filter(({ active }) => active)
+    .map(({ id, name, region }) => ({ value: id, label: name, detail: region }));
+  return <ChoiceSheet {...sheet} query={stores} options={options} onChoose={(storeId) => run({ storeId })} />;
+}
+
+function RecallSheet(props) {
+  const { t, run, sheet } = useAction('recall', useRecallLeads(), props);
+  return <ReasonSheet {...sheet} saveTitle={t('bulk.recall.button')} onSave={(reason) => run({ reason })} />;
+}
+
+export const ROUTING_ACTIONS = [
+  { name: 'assign', icon: 'person-outline', roles: MANAGEMENT, suits: isOpenInStore, Sheet: AssignSheet },
+  {
+    name: 'cleanse',
+    icon: 'sparkles-outline',
+    roles: MANAGEMENT,
+    suits: (lead) => canMove(lead, 'confirmInterest'),
+    Sheet: CleanseSheet,
+  },
+  {
+    name: 'dispatch',
+    icon: 'navigate-outline',
+    roles: ADMINS,
+    suits: (lead) => canMove(lead, 'dispatch'),
+    Sheet: DispatchSheet,
+  },
+  {
+    name: 'recall',
+    icon: 'arrow-undo-outline',
+    roles: ADMINS,
+    suits: (lead) => canMove(lead, 'recall'),
+    Sheet: RecallSheet,
+  },
+];
