@@ -1,21 +1,12 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
-import net from 'node:net';
 import { test } from 'node:test';
 import { HOUR } from '../domain/calendar.js';
+import { freePort } from './platform/free-port.js';
 import { runCommand } from './testing/command.js';
 import { openSocket } from './testing/sockets.js';
 import { newPhone, worldForFile } from './testing/world.js';
 
 const world = await worldForFile({ live: true });
-
-async function freePort() {
-  const probe = net.createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  probe.close();
-  return port;
-}
 
 test('an outside lead is scored, called, dispatched, assigned and followed up', async (t) => {
   const { admin } = world;

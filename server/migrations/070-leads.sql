@@ -93,3 +93,5 @@ create unique index one_follow_up_task_a_lead on tasks (lead_id) where kind = 'f
 create index tasks_by_lead on tasks (lead_id);
 create index tasks_by_user on tasks (user_id, done, due_at);
 create index tasks_by_store on tasks (store_id, done, due_at);
+
+create table do_not_call (phone text primary key, added_at timestamptz not null);

@@ -12,7 +12,7 @@ import { useProfile } from '../redux/session';
 import { useLiveUpdates } from '../redux/useLiveUpdates';
 import { useIsWide } from '../utils/useIsWide';
 import { AREAS } from './areas';
-import { AreasContext, useScreens } from './AreasContext';
+import { AreasContext, Contributions, useScreens } from './AreasContext';
 import { BottomBar } from './BottomBar';
 import { linkingOf, screensOfRole } from './screensOfRole';
 import { SideRail } from './SideRail';
@@ -75,6 +75,7 @@ export function AppNavigator() {
           formatter: (_options, route) => `${t(`screens.${route?.name}`, '')} · ${t('common.appName')}`,
         }}
       >
+        <Contributions to="background" />
         <View style={styles.frame}>
           {isWide && <SideRail current={current} />}
           <View style={layout.grow}>

@@ -1,14 +1,46 @@
 import accounts from '../screens/Accounts';
+import approvals from '../screens/Approvals';
+import calls from '../screens/Calls';
+import coupons from '../screens/Coupons';
 import home from '../screens/Home';
+import inbox from '../screens/Inbox';
+import intake from '../screens/Intake';
 import leads from '../screens/Leads';
+import library from '../screens/Library';
 import menu from '../screens/Menu';
+import offline from '../screens/Offline';
 import pool from '../screens/Pool';
+import reports from '../screens/Reports';
+import rules from '../screens/Rules';
+import selling from '../screens/Selling';
+import tasks from '../screens/Tasks';
+import team from '../screens/Team';
+import upkeep from '../screens/Upkeep';
 
 /**
  * Each folder of `screens/` describes itself in its `index.js`, and menus follow this order.
  * - `screens`: by name, `{ path, roles, component?, icon?, tone?, tabFor? }`. With an icon it is in the menu, and for the
  *   roles in `tabFor` in the bottom bar. Without a `component`, `<Name>Screen` comes from the area's `load()` on demand.
  * - What it adds to other areas' screens: `leadActions`, `leadPanels` and `orderPanels` (components given the record),
- *   `bulkActions`, `homePanels`, `homeActions`, `timeline` and `notices`.
+ *   `bulkActions`, `homePanels`, `homeActions`, `timeline` and `notices`. `background` components stay mounted while signed in.
  */
-export const AREAS = [home, pool, leads, accounts, menu];
+export const AREAS = [
+  home,
+  pool,
+  leads,
+  tasks,
+  approvals,
+  selling,
+  coupons,
+  reports,
+  library,
+  calls,
+  intake,
+  rules,
+  team,
+  inbox,
+  offline,
+  upkeep,
+  accounts,
+  menu,
+];

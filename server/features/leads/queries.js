@@ -24,6 +24,8 @@ const DETAILED = [
 export const nameFrom = (table, column) =>
   sql`(select name from ${sql.table(table)} as named where named.id = ${sql.ref(column)})`;
 
+export const isOnDoNotCallList = sql`exists (select from do_not_call where do_not_call.phone = any(leads.phone || leads.other_phones))`;
+
 const selectLeads = (db, fields) =>
   db
     .selectFrom('leads')
@@ -32,6 +34,7 @@ const selectLeads = (db, fields) =>
       nameFrom('users', 'leads.ownerId').as('ownerName'),
       nameFrom('stores', 'leads.storeId').as('storeName'),
       nameFrom('sources', 'leads.sourceId').as('sourceName'),
+      isOnDoNotCallList.as('doNotCall'),
     ]);
 
 export const leadsInScope = (query, caller) =>
