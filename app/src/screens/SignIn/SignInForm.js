@@ -15,7 +15,11 @@ import { serverChosen, signedIn } from '../../redux/session';
 
 // People type a bare host, or paste the web app's address.
 const toServer = (typed) => (typed.includes('://') ? typed : `https://${typed}`).replace(/(\/app(\/.*)?|\/+)$/, '');
-const schema = signInSchema.extend({ server: requiredText(500).transform(toServer).pipe(webAddress) });
+// A browser is already on its server's address. A released phone app never sends a password in the clear.
+const isSafe = (server) => __DEV__ || !CAN_CHOOSE_SERVER || server.startsWith('https://');
+const schema = signInSchema.extend({
+  server: requiredText(500).transform(toServer).pipe(webAddress).refine(isSafe, 'Use an https:// address'),
+});
 
 export function SignInForm() {
   const { t } = useTranslation();
