@@ -1,1 +1,9 @@
-export default { name: 'reports', routes: [] };
+import { countEvents, recountInNewTimeZone } from './counting.js';
+import { routes } from './routes.js';
+
+export default {
+  name: 'reports',
+  routes,
+  jobs: [countEvents],
+  subscriptions: [[['configuration.changed'], recountInNewTimeZone]],
+};

@@ -1,0 +1,3 @@
+export { ReportRowsScreen } from './ReportRowsScreen';
+export { ReportScreen } from './ReportScreen';
+export { ReportsScreen } from './ReportsScreen';

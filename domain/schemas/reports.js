@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { day, id, oneOf, pageQuery, text } from './fields.js';
+
+export const dayRange = z
+  .object({ from: day, to: day })
+  .refine(({ from, to }) => from <= to, { path: ['to'], error: 'The end must not be before the start' });
+
+export const reportQuery = dayRange.safeExtend({
+  storeId: id.optional(),
+  ownerId: id.optional(),
+  measure: text(40).optional(),
+});
+
+export const EXPORT_FORMATS = ['csv', 'xlsx'];
+
+export const reportRowsQuery = reportQuery.safeExtend({
+  ...pageQuery.shape,
+  kind: text(200).optional(),
+  format: oneOf(EXPORT_FORMATS).optional(),
+});
+
+/** The name of an exported file, without its extension. */
+export const exportName = (report, { from, to }) => `${report}-${from}-to-${to}`;

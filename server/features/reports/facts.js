@@ -1,0 +1,54 @@
+import { sql } from 'kysely';
+
+const data = (key) => sql`events.data ->> ${sql.lit(key)}`;
+const storeOnly = (key) => sql`events.data -> 'storeOnly' ->> ${sql.lit(key)}`;
+const isType = (type) => sql`events.type = ${sql.lit(type)}`;
+
+const leadSource = sql`(select source_id::text from leads where leads.id = events.lead_id)`;
+const isVisit = sql`${isType('lead.followed_up')} and ${data('kind')} = 'visit'`;
+const isWalkIn = sql`${isType('lead.created')} and events.store_id is not null and exists (
+  select from sources where sources.id = (${data('sourceId')})::uuid and sources.channel = 'offline')`;
+
+/**
+ * What events count as. `when` picks the events, `kind` sorts them into groups and `amount` is summed.
+ * All are SQL over `events`, read once, when the event is counted.
+ */
+const FACTS = {
+  created: { when: isType('lead.created'), kind: data('sourceId') },
+  dispatched: { when: sql`${isType('lead.dispatched')} and ${data('merged')} is null`, kind: leadSource },
+  assigned: { when: isType('lead.assigned'), kind: leadSource },
+  reception: { when: sql`(${isWalkIn}) or (${isVisit})`, kind: sql`coalesce(${data('kind')}, 'walk_in')` },
+  followUp: { when: isType('lead.followed_up'), kind: data('kind') },
+  firstContact: { when: sql`${data('secondsToFirstContact')} is not null`, amount: data('secondsToFirstContact') },
+  miss: { when: isType('lead.deadline_missed') },
+  recall: {
+    when: isType('lead.recalled'),
+    kind: sql`case when ${data('neglected')} = 'true' then 'neglected' else 'by_hand' end`,
+  },
+  cleansed: { when: isType('lead.cleansed'), kind: data('result') },
+  robotCall: { when: sql`${isType('lead.cleansed')} and events.actor_kind = 'robot'`, kind: data('result') },
+  won: { when: isType('lead.converted'), kind: leadSource },
+  lost: {
+    when: sql`${isType('lead.lost')} or (${isType('lead.cleansed')} and ${data('to')} = 'lost')`,
+    kind: leadSource,
+  },
+  testDrive: { when: isType('test_drive.started'), kind: storeOnly('kind') },
+  rating: {
+    when: isType('test_drive.rated'),
+    kind: sql`round((${storeOnly('score')})::numeric)`,
+    amount: storeOnly('score'),
+  },
+  order: { when: isType('order.created'), kind: storeOnly('model'), amount: storeOnly('total') },
+  cancellation: { when: isType('order.cancelled'), kind: storeOnly('model'), amount: storeOnly('total') },
+  delivery: { when: isType('order.delivered'), kind: storeOnly('model'), amount: storeOnly('total') },
+};
+
+/** The facts of the row of `events` in hand, as a lateral subquery of `(fact, kind, amount)`. */
+export const factsOfEvent = sql.join(
+  Object.entries(FACTS).map(
+    ([name, { when, kind = sql.lit(null), amount = sql.lit(null) }]) => sql`
+      select ${sql.lit(name)} as fact, coalesce((${kind})::text, '') as kind, coalesce((${amount})::numeric, 0) as amount
+      where ${when}`,
+  ),
+  sql` union all `,
+);
