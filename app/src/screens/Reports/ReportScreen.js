@@ -92,7 +92,8 @@ function Figures({ name, report, filters }) {
     <>
       {tiles.length > 1 && (
         <Card>
-          <Tiles tiles={tiles} />
+          <Tiles tiles={tiles.slice(0, 2)} />
+          {tiles.length > 2 && <Tiles tiles={tiles.slice(2)} />}
         </Card>
       )}
       <TrendCard report={report} tone={tone} range={filters.query} onOpenRows={(days) => push('ReportRows', days)} />

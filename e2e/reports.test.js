@@ -1,0 +1,70 @@
+import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
+import { test } from 'node:test';
+import { DAY, dayOf, MINUTE } from '../domain/calendar.js';
+import { clock } from '../server/platform/clock.js';
+import { worldForFile } from '../server/testing/world.js';
+import { browserForFile } from './support/browser.js';
+
+clock.advance(-5 * DAY);
+const world = await worldForFile();
+const openAs = await browserForFile(world);
+const store = await world.addStore({ name: 'Lakeside Motors' });
+const rival = await world.addStore({ name: 'Cedar Park Auto' });
+
+const firstDay = dayOf(clock.now(), 'UTC');
+const maya = await world.addLead(store.consultant, { name: 'Maya Patel' });
+clock.advance(3 * DAY);
+await world.addLead(store.consultant);
+await world.addLead(store.manager);
+await world.addLead(rival.consultant, { name: 'Omar Reyes' });
+clock.advance(25 * MINUTE);
+await store.consultant.post('/follow-ups', { leadId: maya.id, type: 'visit', note: 'Came in' });
+clock.reset();
+
+test('an admin goes from the funnel to one store, its rows, a file and a lead', async () => {
+  const person = await openAs(world.admin, { path: 'reports' });
+  await person.sees('First contacts · 25%');
+  await person.screenshot('reports');
+  await person.tap(/Lead counts/);
+  await person.page.getByLabel('Leads received by day').waitFor();
+  await person.sees('By store');
+  await person.screenshot('report-leads');
+
+  await person.tap(/^Lakeside Motors/);
+  await person.sees('By consultant');
+  await person.tap('See details');
+  await person.sees('3 rows');
+  await person.seesNo('Omar Reyes');
+  await person.screenshot('report-rows');
+
+  const [file] = await Promise.all([person.page.waitForEvent('download'), person.tap('Export CSV')]);
+  assert.match(await readFile(await file.path(), 'utf8'), /Maya Patel/);
+  await person.tapText('Maya Patel');
+  await person.sees('Came in');
+});
+
+test('a manager picks dates, and a tap on the chart opens that day', async () => {
+  const person = await openAs(store.manager, { path: 'reports/follow-ups?measure=firstContacts' });
+  await person.sees('By consultant');
+  await person.sees('Average 3 days');
+  await person.screenshot('report-follow-ups');
+
+  await person.visit('reports/leads');
+  await person.pick('Period', 'Other dates');
+  await person.type('From', firstDay);
+  await person.tap('Apply');
+  await person.sees('Other dates');
+  await person.page.waitForLoadState('networkidle');
+  await person.page.getByLabel('Leads received by day').click({ position: { x: 45, y: 80 } });
+  await person.sees('1 row');
+  await person.sees('Maya Patel');
+});
+
+test('a wide screen shows the rows as a table', async () => {
+  const person = await openAs(world.admin, { path: 'reports/leads/rows', viewport: { width: 1280, height: 800 } });
+  await person.sees('4 rows');
+  await person.sees(/^Consultant$/);
+  await person.sees('Omar Reyes');
+  await person.screenshot('report-rows-wide');
+});
