@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { FlatList } from 'react-native';
-import { layout } from '../constants/theme';
+import { FlatList, StyleSheet } from 'react-native';
+import { layout, space } from '../constants/theme';
 import { LoadFailure, Loading } from './QueryStates';
 
-/** The rows of a `pagedQuery`, with its loading, failed and `empty` states. `row(item)` draws one. */
-export function PagedList({ query, row, empty, header, keyOf = (item) => String(item.id) }) {
+/** The rows of a `pagedQuery`, with its loading, failed and `empty` states. `row(item)` draws one. `dense` suits a table. */
+export function PagedList({ query, row, empty, header, dense, keyOf = (item) => String(item.id) }) {
   const [isPulled, setPulled] = useState(false);
   const { items, data, error, hasNextPage, isFetching } = query;
 
@@ -19,7 +19,8 @@ export function PagedList({ query, row, empty, header, keyOf = (item) => String(
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item }) => row(item)}
-      contentContainerStyle={layout.content}
+      contentContainerStyle={[layout.content, dense && styles.dense]}
+      onViewableItemsChanged={query.onRowsInView}
       keyboardShouldPersistTaps="handled"
       windowSize={7}
       tabIndex={0}
@@ -27,7 +28,7 @@ export function PagedList({ query, row, empty, header, keyOf = (item) => String(
       onRefresh={refresh}
       onEndReached={() => hasNextPage && !isFetching && query.fetchNextPage()}
       onEndReachedThreshold={2}
-      ListHeaderComponentStyle={layout.stack}
+      ListHeaderComponentStyle={[layout.stack, dense && styles.denseHeader]}
       ListHeaderComponent={
         error || header ? (
           <>
@@ -41,3 +42,8 @@ export function PagedList({ query, row, empty, header, keyOf = (item) => String(
     />
   );
 }
+
+const styles = StyleSheet.create({
+  dense: { gap: 0, paddingTop: 0, maxWidth: '100%' },
+  denseHeader: { paddingVertical: space.md },
+});
