@@ -1,11 +1,37 @@
+import { lookup } from 'node:dns/promises';
 import http from 'node:http';
 import https from 'node:https';
+import { BlockList, isIP } from 'node:net';
 import axios from 'axios';
 import { RequestFilteringHttpAgent, RequestFilteringHttpsAgent } from 'request-filtering-agent';
+import { invalid } from './errors.js';
 import { signedHeaders } from './signatures.js';
 
 const TIMEOUT_MS = 10_000;
 const REPLY_LIMIT_BYTES = 64 * 1024;
+const PRIVATE_HINT = 'This is a private address. Use a public one, or start the server with ALLOW_PRIVATE_URLS=1';
+
+const PRIVATE_RANGES = new BlockList();
+for (const range of '0.0.0.0/8 10.0.0.0/8 100.64.0.0/10 127.0.0.0/8 169.254.0.0/16 172.16.0.0/12 192.168.0.0/16 224.0.0.0/3 ::/127 fc00::/7 fe80::/10'.split(
+  ' ',
+)) {
+  const [start, bits] = range.split('/');
+  PRIVATE_RANGES.addSubnet(start, Number(bits), `ipv${isIP(start)}`);
+}
+
+const isPrivateHost = (host) =>
+  isIP(host) ? PRIVATE_RANGES.check(host, `ipv${isIP(host)}`) : /(^|\.)localhost\.?$/i.test(host);
+
+/** The start of a reply. A long one is cut off, since its status has already said what matters. */
+async function startOf(stream) {
+  const chunks = [];
+  let length = 0;
+  for await (const chunk of stream) {
+    chunks.push(chunk);
+    if ((length += chunk.length) >= REPLY_LIMIT_BYTES) break;
+  }
+  return Buffer.concat(chunks).toString().replaceAll('\0', '');
+}
 
 /** Calls to addresses that an admin entered. Private addresses are refused unless allowed; redirects never followed. */
 export function createOutbound({ allowPrivateUrls }) {
@@ -17,10 +43,14 @@ export function createOutbound({ allowPrivateUrls }) {
     ...agents,
     proxy: false,
     maxRedirects: 0,
-    maxContentLength: REPLY_LIMIT_BYTES,
-    responseType: 'text',
+    responseType: 'stream',
     validateStatus: null,
   });
+  const isRefused = (host) => !allowPrivateUrls && isPrivateHost(host.replace(/^\[|\]$/g, ''));
+
+  function checkHost(field, host) {
+    if (isRefused(host)) throw invalid({ [field]: PRIVATE_HINT });
+  }
 
   return {
     /** Posts JSON signed as a Standard Webhook. Never throws: gives `{ ok, status, reply }`, with status null if unanswered. */
@@ -31,11 +61,31 @@ export function createOutbound({ allowPrivateUrls }) {
           headers: { 'content-type': 'application/json', ...signedHeaders(secret, id, body) },
           signal: AbortSignal.timeout(TIMEOUT_MS),
         });
-        return { ok: status >= 200 && status < 300, status, reply: data };
+        return {
+          ok: status >= 200 && status < 300,
+          status,
+          reply: await startOf(data).catch((error) => error.message),
+        };
       } catch (error) {
-        return { ok: false, status: null, reply: axios.isCancel(error) ? 'No answer in time' : error.message };
+        return {
+          ok: false,
+          status: null,
+          reply: axios.isCancel(error) ? 'No answer in time' : error.message || error.code,
+        };
       }
     },
+
+    /** These tell a form at once of a plainly private address. Where a name leads is checked at each connection. */
+    checkHost,
+    checkAddress: (field, url) => url && checkHost(field, new URL(url).hostname),
+
+    /** The IP address to connect to, for a protocol other than HTTP. */
+    async resolve(host) {
+      const { address } = await lookup(host);
+      if (isRefused(address)) throw new Error(PRIVATE_HINT);
+      return address;
+    },
+
     close: () => Object.values(agents).forEach((agent) => agent.destroy()),
   };
 }

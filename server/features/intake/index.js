@@ -1,29 +1,25 @@
-import { z } from 'zod';
-import { ADMINS } from '../../../domain/roles.js';
-import { id, requiredText } from '../../../domain/schemas/fields.js';
-import { INTEGRATIONS } from '../../platform/http/routes.js';
-import { addIntegration, authenticateIntegration } from './integrations.js';
-import { submitLeads } from './submissions.js';
+import { acceptUploads } from '../../platform/spreadsheets/upload.js';
+import { adminRoutes } from './admin-routes.js';
+import { forgetErasedCustomers, forgetOldIntake } from './forgetting.js';
+import { workOnImports } from './imports/import-job.js';
+import { importRoutes } from './imports/routes.js';
+import { acceptDocuments, intakeRoutes } from './intake-routes.js';
+import { authenticateIntegration } from './integrations.js';
+import { FOLLOWED_EVENTS, followLeads } from './lead-events.js';
+import { pollMailboxes } from './mailboxes.js';
+import { deliverWebhooks } from './outgoing/webhooks.js';
 
-const routes = [
-  {
-    method: 'POST',
-    url: '/integrations',
-    access: ADMINS,
-    summary: 'Add an outside system. Its key is shown once',
-    body: z.object({ name: requiredText(100), sourceId: id }),
-    status: 201,
-    write: (tx, { caller, body }) => addIntegration(tx, caller, body),
+export default {
+  name: 'intake',
+  routes: [...intakeRoutes, ...adminRoutes, ...importRoutes],
+  authenticate: authenticateIntegration,
+  async setUp(scope, context) {
+    acceptDocuments(scope, context);
+    await acceptUploads(scope);
   },
-  {
-    method: 'POST',
-    url: '/intake/leads',
-    access: INTEGRATIONS,
-    summary: 'Send one lead or a list of them',
-    body: z.union([z.array(z.unknown()).max(5000), z.looseObject({})]),
-    options: { bodyLimit: 10 * 1024 * 1024 },
-    write: (tx, { caller, body }) => submitLeads(tx, caller, Array.isArray(body) ? body : [body]),
-  },
-];
-
-export default { name: 'intake', routes, authenticate: authenticateIntegration };
+  jobs: [workOnImports, pollMailboxes, deliverWebhooks, forgetOldIntake],
+  subscriptions: [
+    [FOLLOWED_EVENTS, followLeads],
+    [['lead.erased'], forgetErasedCustomers],
+  ],
+};

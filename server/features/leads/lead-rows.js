@@ -40,6 +40,7 @@ export const currentLeadId = (id) => sql`coalesce((select lead_id from lead_alia
 
 /** The ids of the leads that hold any of the contacts: in one place, or anywhere. */
 export async function leadIdsHolding(tx, contacts, place) {
+  if (contacts.length === 0) return [];
   const rows = await tx
     .selectFrom('leadContacts')
     .select('leadId')

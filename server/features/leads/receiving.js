@@ -4,7 +4,7 @@ import { distinct, groupBy } from '../../platform/collections.js';
 import { isAny } from '../../platform/database/rows.js';
 import { reopenLeads } from './closing.js';
 import { indexContacts } from './contact-index.js';
-import { contactsOf, lockWhere, phonesOf, placeOf, POOL } from './lead-rows.js';
+import { contactsOf, leadIdsHolding, lockWhere, phonesOf, POOL } from './lead-rows.js';
 import { addPhones, fillBlanks } from './merging.js';
 
 /** Creates a lead in a store, or in the pool, where cleansing starts at once. */
@@ -53,8 +53,26 @@ async function joinLead(batch, lead, enquiry, index) {
   const filled = fillBlanks(lead, enquiry);
   addPhones(lead, phonesOf(enquiry), index);
   lead.enquiries += 1;
+  // A valid lead that no rule matched may match one now that its region is known.
+  if (filled.includes('region') && lead.poolReason) lead.dispatchAt = batch.now;
   const { sourceId, model, notes, campaign } = enquiry;
   batch.note(lead, 'lead.enquired', { sourceId, model, notes, campaign, filled });
+}
+
+/** Locks every lead that the enquiries may join, and gives them by contact (`index`) and by email. */
+async function lockCandidates(batch, enquiries, storeId) {
+  const contacts = distinct(enquiries.flatMap((enquiry) => [...phonesOf(enquiry), enquiry.email].filter(Boolean)));
+  const holders = await batch.lock(await leadIdsHolding(batch.tx, contacts, storeId));
+
+  // An email identifies a customer only where one side has no phone.
+  const loneEmails = enquiries.filter(({ phone }) => !phone).map(({ email }) => email);
+  const sharingEmail = loneEmails.length > 0 ? batch.adopt(await lockWhere(batch.tx, isAny('email', loneEmails))) : [];
+
+  // A closed lead may go back to the pool, where another lead may hold one of its other phones.
+  const mayMove = storeId ? [] : [...holders, ...sharingEmail].filter((lead) => lead.storeId && !isOpen(lead));
+  const index = await indexContacts(batch, mayMove.flatMap(contactsOf), POOL);
+  for (const lead of [...holders, ...sharingEmail]) index.add(lead);
+  return { index, byEmail: groupBy(distinct([...holders, ...sharingEmail]), ({ email }) => email) };
 }
 
 /**
@@ -62,31 +80,24 @@ async function joinLead(batch, lead, enquiry, index) {
  * An enquiry has lead fields, with `sourceId`, `otherPhones`, and an E.164 `phone` or an `email`.
  * With `storeId` the leads go to that store and match only its leads.
  */
-export async function receiveEnquiries(batch, enquiries, { storeId = null } = {}) {
-  const contacts = distinct(enquiries.flatMap((enquiry) => [...phonesOf(enquiry), enquiry.email ?? []].flat()));
-  const index = await indexContacts(batch, contacts, storeId);
-
-  // An email identifies a customer only where one side has no phone.
-  const loneEmails = enquiries.filter(({ phone }) => !phone).map(({ email }) => email);
-  const sharingEmail = loneEmails.length > 0 ? batch.adopt(await lockWhere(batch.tx, isAny('email', loneEmails))) : [];
-  const byEmail = groupBy(sharingEmail, ({ email }) => email);
+export async function receiveEnquiries(batch, enquiries, { storeId: givenStoreId } = {}) {
+  const storeId = givenStoreId ?? null;
+  const { index, byEmail } = await lockCandidates(batch, enquiries, storeId);
+  const isInReach = (lead) => !storeId || lead.storeId === storeId;
 
   const received = [];
-  for (const enquiry of enquiries) {
-    const tags = distinct([...(enquiry.tags ?? []), ...batch.rules.findTags(enquiry.notes)]);
-    const byContact = [...phonesOf(enquiry), enquiry.email].flatMap((contact) => index.holdersOf(contact));
-    const candidates = [...byContact, ...((!enquiry.phone && byEmail.get(enquiry.email)) || [])];
-    const matches = candidates.filter((lead) => !storeId || placeOf(lead) === storeId);
+  for (const given of enquiries) {
+    const enquiry = { ...given, tags: distinct([...(given.tags ?? []), ...batch.rules.findTags(given.notes)]) };
+    const sharingEmail = (enquiry.email && byEmail.get(enquiry.email)) || [];
+    const byPhone = phonesOf(enquiry).flatMap((phone) => index.holdersOf(phone));
+    const matches = [...byPhone, ...sharingEmail.filter((lead) => !lead.phone || !enquiry.phone)].filter(isInReach);
 
-    const lead =
-      matches.length > 0
-        ? leadToJoin(batch, matches, index, storeId)
-        : createLead(batch, { ...enquiry, tags, storeId });
-    if (matches.length > 0) await joinLead(batch, lead, { ...enquiry, tags }, index);
+    const isKnown = matches.length > 0;
+    const lead = isKnown ? leadToJoin(batch, matches, index, storeId) : createLead(batch, { ...enquiry, storeId });
+    if (isKnown) await joinLead(batch, lead, enquiry, index);
     else index.add(lead);
-    if (loneEmails.length > 0 && lead.email)
-      byEmail.set(lead.email, distinct([...(byEmail.get(lead.email) ?? []), lead]));
-    received.push({ lead, outcome: matches.length > 0 ? 'merged' : 'created' });
+    if (lead.email && lead.email === enquiry.email) byEmail.set(lead.email, distinct([...sharingEmail, lead]));
+    received.push({ lead, outcome: isKnown ? 'merged' : 'created' });
   }
   return received;
 }

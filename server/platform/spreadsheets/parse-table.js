@@ -19,12 +19,15 @@ export async function parseTable(bytes, { columns, maxRows }) {
   if (all.some(({ cells }) => cells.length > MAX_COLUMNS)) throw tooManyColumns();
 
   const { index = 0 } = findHeadings(all, columns) ?? {};
-  const headings = all[index].cells;
+  const { cells: headings, span = Infinity } = all[index];
   // Files that were pasted together repeat their headings.
   const isHeadings = ({ cells }) =>
     cells.length === headings.length && cells.every((cell, at) => cell === headings[at]);
   if (all.length - index - 1 > maxRows) throw tooManyRows(maxRows);
-  const rows = all.slice(index + 1).filter((row) => !isHeadings(row));
+  const rows = all
+    .slice(index + 1)
+    .filter((row) => !isHeadings(row))
+    .map(({ number, cells }) => (cells.length > span ? { number, cells, isRagged: true } : { number, cells }));
   if (rows.length === 0) throw unreadable('The file has no rows below its headings.');
   return { headings, mapping: matchHeadings(headings, columns), rows };
 }

@@ -22,7 +22,7 @@ function parse(text, delimiter, limit) {
       const width = data.findLastIndex((cell) => cell.trim()) + 1;
       reading.isTooWide ||= width > MAX_COLUMNS;
       const cells = data.slice(0, Math.min(width, MAX_COLUMNS)).map((cell) => unguardText(cell.trim()));
-      if (width > 0) reading.rows.push({ number, cells });
+      if (width > 0) reading.rows.push({ number, cells, span: data.length });
       if (reading.rows.length >= limit) parser.abort();
     },
   });

@@ -30,6 +30,7 @@ async function readInThread(bytes, options) {
  * Reads a CSV or XLSX file as people save them, on a thread of its own so that requests go on meanwhile.
  * `columns` gives each field's usual headings. Answers `{ headings, mapping, rows }`: `mapping` is the column index of
  * each field found, and a row is `{ number, cells }`, with its number in the file and trimmed text cells.
+ * A CSV row that runs past the headings `isRagged`: an unquoted separator has probably shifted its values.
  */
 export const readTable = (bytes, { columns, maxRows = MAX_ROWS }) =>
   oneAtATime(readInThread, bytes, { columns, maxRows });

@@ -1,0 +1,59 @@
+import { hash } from 'node:crypto';
+import { DAY } from '../../../domain/calendar.js';
+import { distinct, groupBy } from '../../platform/collections.js';
+import { isAny } from '../../platform/database/rows.js';
+import { POOL } from '../leads/lead-rows.js';
+
+const KEY_LENGTH = 22;
+const keyOf = (text) => hash('sha256', text, 'base64url').slice(0, KEY_LENGTH);
+
+export const keyOfId = (senderId, externalId) => keyOf(`${senderId} id ${externalId}`);
+
+/** What a repeat shares with its first: the sender's id for it, or else its content. Files for one place are one sender. */
+export function repeatKeyOf({ integrationId, storeId }, { externalId, enquiry }) {
+  const senderId = integrationId ?? storeId ?? POOL;
+  if (externalId) return keyOfId(senderId, externalId);
+  return enquiry ? keyOf(`${senderId} content ${JSON.stringify(enquiry)}`) : null;
+}
+
+function repeats(sender, reading, earlier, now) {
+  if (!reading.externalId) {
+    // People import a sheet again as it grows, and its old rows must not reopen their leads.
+    return now - earlier.receivedAt < DAY || (!sender.integrationId && earlier.sourceId === sender.sourceId);
+  }
+  // An erased customer's submission has no contacts left, and a repeat must not bring them back.
+  if (reading.contacts.length === 0 || !earlier.contacts) return true;
+  const phonesIn = (contacts) => contacts.filter((contact) => !contact.includes('@'));
+  // As with leads, a shared email tells nothing where both have phones.
+  const bothHavePhones = phonesIn(reading.contacts).length > 0 && phonesIn(earlier.contacts).length > 0;
+  return (bothHavePhones ? phonesIn(reading.contacts) : reading.contacts).some((contact) =>
+    earlier.contacts.includes(contact),
+  );
+}
+
+/**
+ * Sorts readings into repeats and fresh ones, also among themselves. Gives each `{ first }`, the accepted submission
+ * that it repeats, or `{ claim }`, which it takes if it is accepted, or `{}`.
+ */
+export async function findRepeats(db, sender, readings, now) {
+  const keys = readings.map((reading) => (reading.contacts ? repeatKeyOf(sender, reading) : null));
+  const accepted = await db
+    .selectFrom('submissions')
+    .select(['repeatKey', 'turn', 'contacts', 'receivedAt', 'sourceId', 'leadId'])
+    .where(isAny('repeatKey', distinct(keys.filter(Boolean))))
+    .orderBy('turn')
+    .execute();
+  const byKey = groupBy(accepted, ({ repeatKey }) => repeatKey);
+
+  return readings.map((reading, index) => {
+    const repeatKey = keys[index];
+    const history = byKey.get(repeatKey) ?? [];
+    const first = history.findLast((earlier) => repeats(sender, reading, earlier, now));
+    if (first) return { first };
+    if (!reading.enquiry) return {};
+    const turn = (history.at(-1)?.turn ?? 0) + 1;
+    const claim = { repeatKey, turn, contacts: reading.contacts, receivedAt: now, sourceId: sender.sourceId };
+    byKey.set(repeatKey, [...history, claim]);
+    return { claim };
+  });
+}

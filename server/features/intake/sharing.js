@@ -1,0 +1,42 @@
+/**
+ * Lets concurrent callers share one run. `join(item)` starts at once while a lane is free; otherwise its item waits and
+ * goes with the others into the next `run(items)`, which answers a result for each. A run always starts after its
+ * callers arrived, so none is given a stale answer.
+ */
+export function shareRuns(run, { lanes = 1, most = Infinity } = {}) {
+  const waiting = [];
+  let busy = 0;
+
+  async function settle(group) {
+    try {
+      const results = await run(group.map(({ item }) => item));
+      group.forEach(({ resolve }, index) => resolve(results[index]));
+    } catch (error) {
+      // One caller's fault must not fail the others.
+      if (group.length === 1) group[0].reject(error);
+      else await Promise.all(group.map((entry) => settle([entry])));
+    }
+  }
+
+  async function work() {
+    busy += 1;
+    while (waiting.length > 0) {
+      // The embedded database answers without yielding, so requests that have arrived get their turn to join here.
+      await new Promise(setImmediate);
+      if (waiting.length > 0) await settle(waiting.splice(0, most));
+    }
+    busy -= 1;
+  }
+
+  return (item) =>
+    new Promise((resolve, reject) => {
+      waiting.push({ item, resolve, reject });
+      if (busy < lanes) work();
+    });
+}
+
+/** Gives each owner, such as a database, its own `create(owner)`, for as long as the owner lives. */
+export function onePer(create) {
+  const created = new WeakMap();
+  return (owner) => created.get(owner) ?? created.set(owner, create(owner)).get(owner);
+}
