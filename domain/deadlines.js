@@ -36,3 +36,12 @@ export function adjustedDeadline(lead, intervalHours, store, now) {
   const fresh = deadlineAfter(now, intervalHours, store);
   return fresh < lead.nextFollowUpAt ? fresh : lead.nextFollowUpAt;
 }
+
+/**
+ * When to warn that the coming deadline recalls the lead, or null while it does not: at the miss before it, or
+ * halfway through the interval where the rule allows only one miss.
+ */
+export function warningTime({ misses, intervalStartedAt, nextFollowUpAt }, maxMisses) {
+  if (misses < maxMisses - 1) return null;
+  return misses > 0 ? intervalStartedAt : after(intervalStartedAt, (nextFollowUpAt - intervalStartedAt) / 2);
+}

@@ -36,3 +36,34 @@ export function unmatchedReason(passedOver) {
     ['store_full', 'recalled_from_store', 'store_inactive'].find((reason) => reasons.includes(reason)) ?? 'no_rule'
   );
 }
+
+const covers = (earlier, rule) =>
+  (!earlier.sourceId || earlier.sourceId === rule.sourceId) && (!earlier.region || earlier.region === rule.region);
+
+/**
+ * The rules that no new lead can reach, as `{ id, number, hiddenBy, servesRecalls }`, because the earlier rule
+ * `hiddenBy` takes all that they match. Another store's rule hides nothing while that store is capped or inactive,
+ * and still lets through the leads that were recalled from it.
+ */
+export function unreachableRules(orderedRules, storesById) {
+  const rules = orderedRules.map((rule, index) => ({ ...rule, number: index + 1, region: fold(rule.region) }));
+  const takesAll = ({ active, dailyCap }) => active && dailyCap === null;
+
+  return rules.flatMap((rule, index) => {
+    const covering = rules.slice(0, index).filter((earlier) => covers(earlier, rule));
+    const twin = covering.find(({ storeId }) => storeId === rule.storeId);
+    const hider = twin ?? covering.find(({ storeId }) => takesAll(storesById.get(storeId)));
+    return hider ? { id: rule.id, number: rule.number, hiddenBy: hider.number, servesRecalls: !twin } : [];
+  });
+}
+
+/**
+ * Whose turn it is among `{ weight, credit }` members, by smooth weighted round robin: everyone earns their weight,
+ * and the one with most credit pays for the turn. It updates their `credit`, which the caller keeps.
+ */
+export function takeTurn(members) {
+  for (const member of members) member.credit += member.weight;
+  const next = members.reduce((best, member) => (member.credit > best.credit ? member : best));
+  next.credit -= members.reduce((total, { weight }) => total + weight, 0);
+  return next;
+}

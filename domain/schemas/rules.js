@@ -27,3 +27,8 @@ export const followUpRuleSchema = z.object({
 });
 
 export const dispatchRuleSchema = z.object({ region: text(100), storeId: id, sourceId: id.nullish() });
+
+export const MAX_WEIGHT = 10;
+
+/** A consultant's part in automatic assignment. Weight 0 leaves them out. */
+export const shareSchema = z.object({ weight: wholeNumber(0, MAX_WEIGHT), availableToday: z.boolean() });

@@ -8,7 +8,7 @@ import { changeLeads, illegalMove } from './lead-batch.js';
 import { recallLeads } from './recalling.js';
 
 /**
- * Acts on the leads that the caller may see and `refusalOf(lead)` does not refuse, and reports on each one,
+ * Acts on the leads that the caller may see and `refusalOf(lead, batch)` does not refuse, and reports on each one,
  * so that one refusal never stops the rest.
  */
 export async function actOnLeads(tx, caller, leadIds, { refusalOf, act }) {
@@ -17,7 +17,7 @@ export async function actOnLeads(tx, caller, leadIds, { refusalOf, act }) {
     const judged = leadIds.map((leadId) => {
       const lead = leads.get(leadId);
       if (!lead) return { leadId, refusal: notFound('lead') };
-      return { leadId, lead, refusal: canSee(caller, lead) ? refusalOf(lead) : forbidden() };
+      return { leadId, lead, refusal: canSee(caller, lead) ? refusalOf(lead, batch) : forbidden() };
     });
     await act(batch, [...new Set(judged.filter(({ refusal }) => !refusal).map(({ lead }) => lead))]);
     return judged;

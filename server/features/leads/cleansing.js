@@ -1,5 +1,6 @@
 import { causeOfResult } from '../../../domain/lifecycle.js';
 import { dispatchByRules } from './dispatching.js';
+import { TOUCHED } from './lead-batch.js';
 
 const NOT_INTERESTED = 'Not interested';
 
@@ -15,6 +16,7 @@ export async function applyCallResults(batch, calls) {
   for (const { lead, result, details } of calls) {
     const move = batch.move(lead, causeOfResult(lead, result));
     lead.unreachableCount = result === 'unreachable' ? lead.unreachableCount + 1 : 0;
+    if (batch.actor.kind === 'user') Object.assign(lead, TOUCHED);
     if (move.to === 'lost') lead.lostReason = NOT_INTERESTED;
     batch.note(lead, 'lead.cleansed', { ...move, result, ...details });
     if (move.to === 'valid') batch.rescore(lead);

@@ -1,5 +1,5 @@
-import { isAny } from '../../platform/database/rows.js';
 import { distinct, indexBy } from '../../platform/collections.js';
+import { holdActiveUsers } from './assigning.js';
 
 export function loseLead(batch, lead, reason) {
   batch.note(lead, 'lead.lost', { ...batch.move(lead, 'lose'), reason });
@@ -20,12 +20,7 @@ export function cancelSale(batch, lead) {
 /** Reopens closed leads where they are. An owner who has left the store gives the lead up. */
 export async function reopenLeads(batch, leads, why) {
   const ownerIds = distinct(leads.flatMap(({ ownerId }) => ownerId ?? []));
-  const query = batch.tx
-    .selectFrom('users')
-    .select(['id', 'storeId'])
-    .where(isAny('id', ownerIds))
-    .where('active', '=', true);
-  const owners = indexBy(ownerIds.length > 0 ? await query.forShare().execute() : []);
+  const owners = indexBy(ownerIds.length > 0 ? await holdActiveUsers(batch.tx, ownerIds) : []);
 
   for (const lead of leads) {
     const move = batch.move(lead, 'reopen');

@@ -1,4 +1,4 @@
-import { endOfLocalDay, MINUTE, startOfLocalDay } from '../../../domain/calendar.js';
+import { after, endOfLocalDay, MINUTE, startOfLocalDay } from '../../../domain/calendar.js';
 import { afterOpenTime } from '../../../domain/deadlines.js';
 import { unmatchedReason } from '../../../domain/dispatch.js';
 import { canMove } from '../../../domain/lifecycle.js';
@@ -39,6 +39,7 @@ export async function moveToStores(batch, moves) {
       storeId,
       arrivedAt: batch.now,
       untouchedAt,
+      flagAt: untouchedAt,
       poolReason: null,
       dispatchAt: null,
       unreachableCount: 0,
@@ -75,11 +76,14 @@ async function findStoreWithRoom(batch, lead, sentToday) {
 
 function keepInPool(batch, lead, passedOver) {
   const reason = unmatchedReason(passedOver);
+  // A rule that is being saved at this very moment cannot see a lead that is only now becoming valid.
+  const secondLook = lead.poolReason ? [] : [after(batch.now, MINUTE)];
   if (reason !== lead.poolReason) batch.note(lead, 'lead.unmatched', { reason }, { actor: SYSTEM });
   const capsFreeAt = passedOver
     .filter((passed) => passed.reason === 'store_full')
     .map(({ storeId }) => endOfLocalDay(batch.now, batch.rules.timeZoneOf(storeId)));
-  Object.assign(lead, { poolReason: reason, dispatchAt: capsFreeAt.sort((a, b) => a - b)[0] ?? null });
+  const [dispatchAt = null] = [...secondLook, ...capsFreeAt].sort((a, b) => a - b);
+  Object.assign(lead, { poolReason: reason, dispatchAt });
 }
 
 /** Sends valid pool leads to the stores that the rules name. The rest stay, with the reason. */

@@ -1,4 +1,5 @@
-import { adjustedDeadline, deadlineAfter } from '../../../domain/deadlines.js';
+import { isDeepStrictEqual } from 'node:util';
+import { adjustedDeadline, deadlineAfter, warningTime } from '../../../domain/deadlines.js';
 import { isOpen, isOpenInStore, nextStatus } from '../../../domain/lifecycle.js';
 import { clock } from '../../platform/clock.js';
 import { conflict } from '../../platform/errors.js';
@@ -11,7 +12,16 @@ import { loadRulebook } from '../rules/rulebook.js';
 import { syncFollowUpTasks } from './follow-up-tasks.js';
 import { changedFields, lockLeadsById, writeLeads } from './lead-rows.js';
 
-const NO_DEADLINE = { nextFollowUpAt: null, intervalStartedAt: null, overdueSince: null, untouchedAt: null, misses: 0 };
+export const TOUCHED = { untouchedAt: null, flagAt: null };
+const NO_DEADLINE = {
+  nextFollowUpAt: null,
+  intervalStartedAt: null,
+  overdueSince: null,
+  misses: 0,
+  warnAt: null,
+  warnedAt: null,
+  ...TOUCHED,
+};
 
 const blankLead = (now) => ({
   id: newId(),
@@ -121,20 +131,28 @@ class LeadBatch {
   rescore(lead) {
     const { score, rating, scoreParts } = this.rules.score(lead);
     if (score !== lead.score) this.note(lead, 'lead.rescored', { from: lead.score, to: score, rating });
-    Object.assign(lead, { score, rating, scoreParts });
+    Object.assign(lead, { score, rating });
+    // The database reorders the keys, which must not look like a change.
+    if (!isDeepStrictEqual(scoreParts, lead.scoreParts)) lead.scoreParts = scoreParts;
   }
 
-  #settle({ lead, isScored, isNoted }) {
+  #settle({ before, lead, isScored, isNoted }) {
     if (isOpen(lead) && (!isScored || lead.enquiries > 1)) this.rescore(lead);
     if (isNoted) lead.updatedAt = this.now;
+    const isUnmatched = !lead.storeId && lead.status === 'valid';
+    if (isUnmatched && ['region', 'sourceId'].some((field) => lead[field] !== before?.[field]))
+      lead.dispatchAt = this.now;
     if (!isOpenInStore(lead)) return Object.assign(lead, NO_DEADLINE);
 
     const store = this.rules.stores.get(lead.storeId);
-    const { intervalHours } = this.rules.followUpRules.get(lead.rating);
+    const { intervalHours, maxMisses } = this.rules.followUpRules.get(lead.rating);
     lead.intervalStartedAt ??= this.now;
     lead.nextFollowUpAt = lead.nextFollowUpAt
       ? adjustedDeadline(lead, intervalHours, store, this.now)
       : deadlineAfter(lead.intervalStartedAt, intervalHours, store);
+    const warnAt = warningTime(lead, maxMisses);
+    if (!warnAt) lead.warnedAt = null;
+    lead.warnAt = lead.warnedAt ? null : warnAt;
   }
 
   async save() {

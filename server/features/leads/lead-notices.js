@@ -1,15 +1,26 @@
 import { TO_ADMINS, toManagers, toResponsible, toStoreSide, toUser } from '../notices/audiences.js';
 import { notify, push } from '../notices/notify.js';
 
+const tellNewOwner = ({ ownerId }) => ({ type: 'lead.assigned', to: [toUser(ownerId)] });
+
 /** For each event: what it is called on the socket and in the inbox, and whose inbox gets it. */
 const NOTICES = {
-  'lead.dispatched': ({ storeId }) => ({
+  // A dispatched lead has an owner only where it merged into theirs.
+  'lead.dispatched': (event) => ({
     type: 'lead.assigned',
-    to: [toManagers(storeId)],
-    details: { dispatched: true },
+    to: toStoreSide(event),
+    details: { dispatched: true, merged: event.data.merged },
   }),
-  'lead.assigned': ({ ownerId }) => ({ type: 'lead.assigned', to: [toUser(ownerId)] }),
-  'lead.recalled': (event) => ({ type: 'lead.recalled', to: toStoreSide(event), alsoPushTo: [TO_ADMINS] }),
+  'lead.assigned': tellNewOwner,
+  'work.inherited': tellNewOwner,
+  'lead.untouched': ({ storeId, data }) => ({ type: 'lead.untouched', to: [toManagers(storeId)], details: data }),
+  'lead.recall_warned': (event) => ({ type: 'lead.recall_warning', to: toStoreSide(event), details: event.data }),
+  'lead.recalled': (event) => ({
+    type: 'lead.recalled',
+    to: toStoreSide(event),
+    alsoPushTo: [TO_ADMINS],
+    details: { leadId: event.recalledId },
+  }),
   'lead.enquired': (event) => event.storeId && { type: 'lead.enquired', to: toResponsible(event) },
 };
 

@@ -1,4 +1,3 @@
-import { isOpen } from '../../../domain/lifecycle.js';
 import { NOTES_LIMIT } from '../../../domain/schemas/leads.js';
 import { isBlank } from '../../../domain/text.js';
 import { distinct } from '../../platform/collections.js';
@@ -30,15 +29,20 @@ export function addPhones(lead, phones, index) {
   index.add(lead);
 }
 
-/** Folds `absorbed` into the lead that is already where it was going. The survivor keeps its status, owner and deadline. */
-export function mergeLeads(batch, survivor, absorbed, index) {
+/**
+ * Folds `absorbed` into the lead that is already where it was going, which keeps its owner and deadline.
+ * `move` is the survivor's change of status, if the merge caused one.
+ */
+export function mergeLeads(batch, survivor, absorbed, index, move = {}) {
   index.forget(absorbed);
   addPhones(survivor, phonesOf(absorbed), index);
   fillBlanks(survivor, absorbed);
   appendNotes(survivor, absorbed.notes);
-  survivor.recalledFrom = distinct([...(isOpen(survivor) ? survivor.recalledFrom : []), ...absorbed.recalledFrom]);
+  // The latest recall stays last, because that is the store that a return goes to.
+  const earlier = survivor.recalledFrom.filter((storeId) => !absorbed.recalledFrom.includes(storeId));
+  survivor.recalledFrom = [...earlier, ...absorbed.recalledFrom];
   for (const count of ['enquiries', 'testDrives', 'openOrders']) survivor[count] += absorbed[count];
-  batch.note(survivor, 'lead.merged', { absorbedId: absorbed.id });
+  batch.note(survivor, 'lead.merged', { ...move, absorbedId: absorbed.id });
   batch.remove(absorbed);
 }
 

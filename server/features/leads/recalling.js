@@ -1,4 +1,5 @@
-import { distinct, idsOf } from '../../platform/collections.js';
+import { isOpen } from '../../../domain/lifecycle.js';
+import { idsOf } from '../../platform/collections.js';
 import { isAny } from '../../platform/database/rows.js';
 import { indexContacts } from './contact-index.js';
 import { contactsOf, POOL } from './lead-rows.js';
@@ -16,23 +17,20 @@ export async function recallLeads(batch, leads, why) {
 
   for (const lead of leads) {
     const twin = pool.holderIn(POOL, contactsOf(lead));
-    batch.note(
-      lead,
-      'lead.recalled',
-      { ...batch.move(lead, 'recall'), ...why },
-      twin && { leadId: twin.id, lead: twin },
-    );
-    const recalledFrom = distinct([...lead.recalledFrom.filter((id) => id !== lead.storeId), lead.storeId]);
+    // Subscribers get the lead that lives on, and in `recalledId` the id that the store knew.
+    const survivor = twin ?? lead;
+    const subject = { leadId: survivor.id, lead: survivor, recalledId: lead.id };
+    batch.note(lead, 'lead.recalled', { ...batch.move(lead, 'recall'), ...why }, subject);
+    const recalledFrom = [...lead.recalledFrom.filter((id) => id !== lead.storeId), lead.storeId];
     Object.assign(lead, { storeId: null, ownerId: null, arrivedAt: null, recalledFrom });
 
     if (twin) {
-      twin.lostReason = null;
-      mergeLeads(batch, twin, lead, pool);
-      batch.move(twin, 'absorbRecalled');
+      if (!isOpen(twin)) Object.assign(twin, { lostReason: null, recalledFrom: [] });
+      mergeLeads(batch, twin, lead, pool, batch.move(twin, 'absorbRecalled'));
     } else {
       pool.add(lead);
     }
     // Verification is a fresh round of calls.
-    (twin ?? lead).unreachableCount = 0;
+    survivor.unreachableCount = 0;
   }
 }

@@ -1,1 +1,21 @@
-export default { name: 'routing', routes: [] };
+import { flagUntouchedLeads, warnBeforeRecall } from './alerts.js';
+import { moveTasksWithLeads, refuseLeavingWithWork } from './inheritance.js';
+import { rescoreLeads, startRescoring } from './rescoring.js';
+import { routes } from './routes.js';
+import { assignAutomatically, assignOnArrival } from './team.js';
+import { transferApprovedLeads, withdrawTransfersOfLeavers, withdrawTransfersOfRecalled } from './transfers.js';
+
+export default {
+  name: 'routing',
+  routes,
+  jobs: [rescoreLeads, assignAutomatically, flagUntouchedLeads, warnBeforeRecall],
+  subscriptions: [
+    [['configuration.changed'], startRescoring],
+    [['lead.created', 'lead.dispatched', 'lead.reopened'], assignOnArrival],
+    [['lead.assigned', 'work.inherited'], moveTasksWithLeads],
+    [['lead.recalled'], withdrawTransfersOfRecalled],
+    [['approval.decided'], transferApprovedLeads],
+    [['user.leaving'], refuseLeavingWithWork],
+    [['user.leaving'], withdrawTransfersOfLeavers],
+  ],
+};
