@@ -18,16 +18,22 @@ export function operatorsFor(field) {
   return ['=', '!=', ...specific, 'in', 'present', 'absent'];
 }
 
-/** Splits `>= 30000` into its operator and operands. Gives null where it does not suit the field. */
-export function parseCondition(field, condition) {
-  const match = CONDITION.exec(condition.trim());
-  if (!match) return null;
-  const operator = (match[1] ?? match[2] ?? match[4]).toLowerCase();
-  if (!operatorsFor(field).includes(operator)) return null;
-  if (match[1]) return { operator, operands: [] };
+export const takesValue = (operator) => !['present', 'absent'].includes(operator);
+export const joinCondition = (operator, value) => (takesValue(operator) ? `${operator} ${value}` : operator);
 
-  const text = match[3] ?? match[5];
-  const words = (operator === 'in' ? text.split(',') : [text]).map(fold).filter(Boolean);
+/** Splits `>= 30000` into its `operator` and its `value` as written. Gives null for what is no condition. */
+export function splitCondition(condition) {
+  const match = CONDITION.exec(condition.trim());
+  return match && { operator: (match[1] ?? match[2] ?? match[4]).toLowerCase(), value: match[3] ?? match[5] ?? '' };
+}
+
+/** A condition's operator and its operands, ready to compare. Gives null where it does not suit the field. */
+export function parseCondition(field, condition) {
+  const { operator, value } = splitCondition(condition) ?? {};
+  if (!operatorsFor(field).includes(operator)) return null;
+  if (!takesValue(operator)) return { operator, operands: [] };
+
+  const words = (operator === 'in' ? value.split(',') : [value]).map(fold).filter(Boolean);
   const operands = NUMBER_FIELDS.includes(field) ? words.map(Number) : words;
   return operands.length === 0 || operands.some(Number.isNaN) ? null : { operator, operands };
 }

@@ -1,11 +1,13 @@
 import { z } from 'zod';
-import { operatorsFor, parseCondition, RATING_FIELDS, RATINGS } from '../scoring.js';
+import { joinCondition, NUMBER_FIELDS, operatorsFor, parseCondition, RATING_FIELDS, RATINGS } from '../scoring.js';
 import { id, oneOf, optionalText, requiredText, text, wholeNumber } from './fields.js';
+
+const points = wholeNumber(-100, 100);
 
 export const sourceSchema = z.object({
   name: requiredText(100),
   channel: oneOf(['online', 'offline']),
-  weight: wholeNumber(-100, 100),
+  weight: points,
   region: optionalText(100),
   active: z.boolean().optional(),
   /** Whether the robot calls this source's leads unasked. Null: yes if online, no if offline. */
@@ -13,11 +15,22 @@ export const sourceSchema = z.object({
 });
 
 export const ratingRuleSchema = z
-  .object({ field: oneOf(RATING_FIELDS), condition: requiredText(500), points: wholeNumber(-100, 100) })
+  .object({ field: oneOf(RATING_FIELDS), condition: requiredText(500), points })
   .superRefine(({ field, condition }, context) => {
     if (parseCondition(field, condition)) return;
     const message = `For ${field}, use one of ${operatorsFor(field).join(' ')} with a value that suits it`;
     context.addIssue({ code: 'custom', path: ['condition'], message });
+  });
+
+/** A rating rule as the editor's pickers hold it. It parses to the rule, whose condition is one text. */
+export const pickedRatingRuleSchema = z
+  .object({ field: oneOf(RATING_FIELDS), operator: text(10), value: text(480), points })
+  .transform(({ operator, value, ...rule }, context) => {
+    const condition = joinCondition(operator, value);
+    if (parseCondition(rule.field, condition)) return { ...rule, condition };
+    const message = value && NUMBER_FIELDS.includes(rule.field) ? 'Enter digits only, such as 30000' : 'Required';
+    context.addIssue({ code: 'custom', path: ['value'], message });
+    return z.NEVER;
   });
 
 export const followUpRuleSchema = z.object({
@@ -27,6 +40,10 @@ export const followUpRuleSchema = z.object({
 });
 
 export const dispatchRuleSchema = z.object({ region: text(100), storeId: id, sourceId: id.nullish() });
+
+/** A rule's place in the order, from 1. */
+export const dispatchRuleNumber = wholeNumber(1, 100_000).optional();
+export const placedDispatchRuleSchema = dispatchRuleSchema.extend({ number: dispatchRuleNumber });
 
 export const MAX_WEIGHT = 10;
 

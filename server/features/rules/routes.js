@@ -1,13 +1,20 @@
+import { z } from 'zod';
 import { ADMINS, STAFF } from '../../../domain/roles.js';
+import { id, oneOf, pageQuery } from '../../../domain/schemas/fields.js';
 import {
   dispatchRuleSchema,
   followUpRuleSchema,
+  placedDispatchRuleSchema,
   ratingRuleSchema,
   sourceSchema,
 } from '../../../domain/schemas/rules.js';
 import { findRow } from '../../platform/database/rows.js';
 import { conflict, invalid } from '../../platform/errors.js';
 import { editableTable } from '../../platform/http/editable-table.js';
+import { listChanges, RULE_TABLES } from './changes.js';
+import { readConversion } from './conversion.js';
+import { withPlacing } from './dispatch-order.js';
+import { tryDispatchRule, tryRatingRule, trySource } from './trials.js';
 
 async function requireOneRuleARating(tx, { id, rating }) {
   const existing = await tx.selectFrom('followUpRules').select('id').where('rating', '=', rating).executeTakeFirst();
@@ -19,6 +26,17 @@ async function requireKnownTargets(tx, { storeId, sourceId }) {
   if (!(await findRow(tx, 'stores', storeId))) throw invalid({ storeId: 'No such store' });
   if (sourceId && !(await findRow(tx, 'sources', sourceId))) throw invalid({ sourceId: 'No such source' });
 }
+
+/** A trial saves nothing. Its body is the change: `id` alone removes a rule, `rule` alone adds one, and both replace it. */
+const trial = (url, noun, change, run) => ({
+  method: 'POST',
+  url: `${url}/trial`,
+  access: ADMINS,
+  summary: `Show what a change to a ${noun} would do to the last 30 days' leads, without saving it`,
+  body: z.object(change),
+  read: (db, { body }) => run(db, body),
+});
+const changeOf = (schema) => ({ id: id.optional(), rule: schema.nullish() });
 
 export const routes = [
   ...editableTable({
@@ -59,5 +77,26 @@ export const routes = [
     orderBy: ['position', 'id'],
     removable: true,
     check: requireKnownTargets,
+  }).map(withPlacing),
+  trial('/sources', 'source', { id, rule: sourceSchema }, trySource),
+  trial('/rating-rules', 'rating rule', changeOf(ratingRuleSchema), tryRatingRule),
+  trial('/dispatch-rules', 'dispatch rule', changeOf(placedDispatchRuleSchema), async (db, change) => {
+    if (change.rule) await requireKnownTargets(db, change.rule);
+    return tryDispatchRule(db, change);
   }),
+  {
+    method: 'GET',
+    url: '/rules/conversion',
+    access: ADMINS,
+    summary: "How many of the last 90 days' leads converted, by rating, source and rating rule",
+    read: (db) => readConversion(db),
+  },
+  {
+    method: 'GET',
+    url: '/rules/changes',
+    access: ADMINS,
+    summary: 'Who changed which rule, setting or store, newest first',
+    query: pageQuery.extend({ table: oneOf(RULE_TABLES).optional() }),
+    read: (db, { query }) => listChanges(db, query),
+  },
 ];

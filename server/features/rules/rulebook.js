@@ -10,14 +10,18 @@ export const loadRulebook = cachedConfiguration(async (db) => {
   const rowsOf = (table, order) => db.selectFrom(table).selectAll().orderBy(order).execute();
   const network = await loadNetwork(db);
   const sources = indexBy(await rowsOf('sources', 'id'));
-  const scorer = createScorer(await rowsOf('ratingRules', 'id'));
+  const ratingRules = await rowsOf('ratingRules', 'id');
+  const dispatchRules = await rowsOf('dispatchRules', 'position');
+  const scorer = createScorer(ratingRules);
 
   return {
     ...network,
     sources,
+    ratingRules,
+    dispatchRules,
     followUpRules: indexBy(await rowsOf('followUpRules', 'rating'), 'rating'),
     score: (lead) => scorer(lead, sources.get(lead.sourceId)),
-    findStore: createDispatcher(await rowsOf('dispatchRules', 'position'), network.stores),
+    findStore: createDispatcher(dispatchRules, network.stores),
     findTags: createTagger(network.settings.tagKeywords),
   };
 });
