@@ -17,3 +17,6 @@ export function formatMoney(amount, currency, locale = 'en') {
   const digits = Number.isInteger(amount) ? { minimumFractionDigits: 0 } : {};
   return new Intl.NumberFormat(locale, { style: 'currency', currency, ...digits }).format(amount);
 }
+
+/** The amount to the nearest minor unit. */
+export const roundMoney = (amount, currency) => toMajor(toMinor(amount, currency), currency);

@@ -1,0 +1,19 @@
+import { toMajor, toMinor } from './money.js';
+
+/** Base price, accessories and fees, less the discount, and never below 0. */
+export function quoteTotal({ basePrice, accessories, fees, discount }, currency) {
+  const charges = [basePrice, fees, ...accessories.map(({ price }) => price)];
+  const sum = charges.reduce((total, amount) => total + toMinor(amount, currency), 0);
+  return toMajor(Math.max(0, sum - toMinor(discount, currency)), currency);
+}
+
+/** A discount equal to the threshold needs none. */
+export const needsApproval = (discount, threshold, currency) =>
+  toMinor(discount, currency) > toMinor(threshold, currency);
+
+/** Only such a quote can be shared or ordered. */
+export const isOfferable = ({ status }) => status === 'ready' || status === 'approved';
+
+/** Whether a vehicle or price is of the quoted model and trim. */
+export const isQuotedCar = (quote, { model, trim }) =>
+  quote.vehicleModel.toLowerCase() === model.toLowerCase() && quote.trim.toLowerCase() === trim.toLowerCase();

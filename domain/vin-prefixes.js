@@ -1,0 +1,81 @@
+// A starter table written from general knowledge, not copied from a registry. Admins add their own maker's prefixes.
+const MAKES = {
+  'Alfa Romeo': 'ZAR ZAS',
+  Acura: '19U 5J8 JH4',
+  Audi: 'WAU WA1 WUA TRU',
+  BMW: 'WBA WBS WBY WBX 5UX LBV',
+  BYD: 'LGX LC0',
+  Buick: '1G4',
+  Cadillac: '1G6 1GY',
+  Chery: 'LVV',
+  Chevrolet: '1G1 1GC 1GN 2G1 2GN 3GC 3GN',
+  Citroën: 'VF7 VR7',
+  Dacia: 'UU1',
+  Fiat: 'ZFA',
+  Ford: '1FA 1FM 1FT 2FM 3FA 3FM 3FT WF0',
+  GMC: '1GK 1GT 3GT',
+  Geely: 'L6T',
+  'Great Wall': 'LGW',
+  Honda: '1HG 19X 2HG 2HK 5FN 5J6 7FA JHM JHL SHH',
+  Hyundai: 'KMH KM8 5NP 5NM TMA MAL',
+  Jaguar: 'SAJ SAD',
+  Kia: 'KNA KND 3KP U5Y',
+  'Land Rover': 'SAL',
+  Lexus: 'JTH JTJ 2T2',
+  Mazda: 'JM1 JM3 JMZ 3MZ',
+  'Mercedes-Benz': 'WDB WDC WDD W1K W1N 4JG',
+  Mini: 'WMW',
+  Mitsubishi: 'JA3 JA4 JMB',
+  Nissan: '1N4 1N6 3N1 5N1 JN1 JN8 SJN',
+  Opel: 'W0L W0V',
+  Peugeot: 'VF3 VR3',
+  Porsche: 'WP0 WP1',
+  Renault: 'VF1',
+  SEAT: 'VSS',
+  Škoda: 'TMB',
+  Subaru: 'JF1 JF2 4S3 4S4',
+  Suzuki: 'JS2 JS3 TSM MA3',
+  Tata: 'MAT',
+  Tesla: '5YJ 7SA 7G2 LRW XP7',
+  Toyota: '2T1 2T3 4T1 4T3 5TD 5TF 5YF JTD JTE JTM JTN SB1 VNK',
+  Volkswagen: 'WVW WVG WV1 WV2 1VW 1V2 3VW 3VV',
+  Volvo: 'YV1 YV4',
+};
+
+const MODELS = {
+  Chevrolet: { Corvette: '1G1Y', Malibu: '1G1Z' },
+  Ford: {
+    Escape: '1FMCU',
+    Explorer: '1FM5K8 1FMSK8',
+    'F-150': '1FTEW1 1FTFW1',
+    Mustang: '1FA6P8',
+    'Mustang Mach-E': '3FMTK',
+  },
+  Honda: {
+    Accord: '1HGCM 1HGCP 1HGCR 1HGCV 1HGCY',
+    Civic: '19XFC 19XFL 2HGFC 2HGFE',
+    'CR-V': '2HKRS 2HKRW 5J6RW 7FARS 7FARW',
+    Odyssey: '5FNRL',
+  },
+  Hyundai: { Sonata: '5NPE' },
+  Mazda: { 'CX-5': 'JM3KF', Mazda3: 'JM1BP', 'MX-5': 'JM1ND' },
+  Nissan: { Altima: '1N4AL 1N4BL', Leaf: '1N4AZ', Rogue: '5N1AT', Sentra: '3N1AB' },
+  Subaru: { Forester: 'JF2SJ JF2SK', Outback: '4S4BS 4S4BT' },
+  Tesla: {
+    Cybertruck: '7G2C',
+    'Model 3': '5YJ3 LRW3',
+    'Model S': '5YJS',
+    'Model X': '5YJX 7SAX',
+    'Model Y': '5YJY 7SAY LRWY XP7Y',
+  },
+  Toyota: { Camry: '4T1B11HK 4T1BF1FK 4T1C11AK 4T1G11AK', Corolla: '2T1BU 5YFB', Prius: 'JTDKN3DU', RAV4: '2T3' },
+};
+
+const entriesOf = (prefixes, make, model = null) => prefixes.split(' ').map((prefix) => ({ prefix, make, model }));
+
+export const BUNDLED_PREFIXES = [
+  ...Object.entries(MODELS).flatMap(([make, models]) =>
+    Object.entries(models).flatMap(([model, prefixes]) => entriesOf(prefixes, make, model)),
+  ),
+  ...Object.entries(MAKES).flatMap(([make, prefixes]) => entriesOf(prefixes, make)),
+];
