@@ -1,6 +1,7 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { Kysely } from 'kysely';
 import pg from 'pg';
 import { Signals } from '../signals.js';
+import { Dialect } from './dialect.js';
 import { ownFolder } from './folder-owner.js';
 import { migrate } from './migrate.js';
 import { openPostgres } from './postgres.js';
@@ -17,32 +18,30 @@ async function openEngine({ databaseUrl, dataDir, inMemory }, log) {
 
   const owner = inMemory ? null : await ownFolder(dataDir);
   const { embeddedUpkeep, openEmbedded, openInMemory } = await import('./embedded.js');
-  const { pool, close } = await (inMemory ? openInMemory() : openEmbedded(dataDir));
+  const { pool, close } = await (inMemory ? openInMemory() : openEmbedded(dataDir, log));
   return { pool, owner, jobs: [embeddedUpkeep], close: () => close().then(owner?.release) };
 }
 
-/** Opens and migrates PostgreSQL or the embedded database. `jobs` is the upkeep that the engine needs. */
-export async function openDatabase(config, log) {
+/** Opens PostgreSQL or the embedded database as it stands, with no migration. */
+export async function connectDatabase(config, log) {
   const engine = await openEngine(config, log);
-  const db = new Kysely({
-    dialect: new PostgresDialect({ pool: engine.pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
+  const db = new Kysely({ dialect: new Dialect(engine.pool) });
+  return { ...engine, db, close: () => db.destroy().then(engine.close) };
+}
+
+/** Opens and migrates the database. `jobs` is the upkeep that its engine needs. */
+export async function openDatabase(config, log) {
+  const { db, listen, jobs, owner, ...connection } = await connectDatabase(config, log);
   const signals = new Signals().setMaxListeners(0);
   attachSignals(db, signals);
-
-  async function close() {
-    await signals.drained();
-    await db.destroy();
-    await engine.close();
-  }
+  const close = () => signals.drained().then(connection.close);
 
   try {
     await migrate(db);
-    if (engine.listen) await signals.connect(db, engine.listen, log);
+    if (listen) await signals.connect(db, listen, log);
   } catch (error) {
     await close();
     throw error;
   }
-  return { db, signals, jobs: engine.jobs, owner: engine.owner, close };
+  return { db, signals, jobs, owner, close };
 }

@@ -2,10 +2,18 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 
 const RECONNECT_MS = 1000;
+export const APPLICATION_NAME = 'forecourt';
 
 /** A PostgreSQL server, shared by any number of API processes. */
 export function openPostgres(connectionString, log) {
-  const pool = new pg.Pool({ connectionString, max: 10, connectionTimeoutMillis: 10_000 });
+  const settings = {
+    connectionString,
+    application_name: APPLICATION_NAME,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  };
+  const pool = new pg.Pool({ ...settings, max: 10 });
   const onLostConnection = (err) => log.warn({ err }, 'A database connection was lost');
   pool.on('error', onLostConnection);
   pool.on('connect', (client) => client.on('error', onLostConnection));
@@ -13,7 +21,7 @@ export function openPostgres(connectionString, log) {
 
   /** Hears a channel on a connection of its own. `onGap` runs after a reconnection, since messages were missed. */
   async function listen(channel, onMessage, onGap) {
-    const client = new pg.Client({ connectionString });
+    const client = new pg.Client(settings);
     client.on('error', onLostConnection);
     client.on('notification', ({ payload }) => onMessage(payload));
     await client.connect();

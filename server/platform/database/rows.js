@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
-
-const toColumn = (field) => field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+import { toColumn } from './dialect.js';
 
 /** The records as one JSON parameter that the table's own row type decodes, so any number of them is one statement. */
 function recordset(table, records, fields) {

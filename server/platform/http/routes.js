@@ -9,9 +9,11 @@ export const bearerToken = (request) => /^Bearer +(\S+)$/i.exec(request.headers.
 
 /** `authenticators` are tried in turn. Each gives the caller that a token stands for, or nothing. */
 function guard(access, authenticators, db) {
+  // Trying an outside system's key first spares each of its leads a look-up among sign-ins.
+  const inOrder = access === INTEGRATIONS ? authenticators.toReversed() : authenticators;
   return async (request) => {
     const token = bearerToken(request);
-    for (const authenticate of token ? authenticators : []) request.caller ??= await authenticate(db, token);
+    for (const authenticate of token ? inOrder : []) request.caller ??= await authenticate(db, token);
     if (!request.caller) throw unauthorized();
     if (!access.includes(request.caller.role)) throw forbidden();
   };
