@@ -1,37 +1,31 @@
-import { z } from 'zod';
-import { CALL_RESULTS } from '../../../domain/lifecycle.js';
-import { id, idParams, oneOf, optionalText } from '../../../domain/schemas/fields.js';
-import { findRow } from '../../platform/database/rows.js';
-import { unauthorized } from '../../platform/errors.js';
-import { PUBLIC } from '../../platform/http/routes.js';
-import { isSignedWith } from '../../platform/signatures.js';
+import { followMergedLeads } from '../../platform/database/merged-leads.js';
+import { isAny } from '../../platform/database/rows.js';
+import { cancelCalls, lockOpenCalls } from './call-rows.js';
+import { catchUpCalls, followConfiguration, resumeAfterOutage } from './catching-up.js';
 import { placeCalls } from './placing.js';
-import { callCleansingLeads, dropAbsorbedCalls } from './queue.js';
-import { takeResult } from './results.js';
+import { callNewLeads, cancelAbsorbedCalls, followLeads, followScores, LEAD_CHANGES } from './queue.js';
+import { routes } from './routes.js';
+import { sendMessages, withdrawMessages } from './sms.js';
 
-const routes = [
-  {
-    method: 'POST',
-    url: '/providers/:id/results',
-    access: PUBLIC,
-    summary: "A provider reports a call's result, signed with the package's secret",
-    params: idParams,
-    body: z.object({ callId: id, result: oneOf(CALL_RESULTS), transcriptSummary: optionalText(5000) }),
-    async write(tx, { params, rawBody, headers, body }) {
-      const provider = await findRow(tx, 'packages', params.id);
-      if (!provider || !isSignedWith(provider.secret, rawBody, headers))
-        throw unauthorized('The signature is wrong or stale');
-      return takeResult(tx, provider.id, body);
-    },
-  },
-];
+async function forgetErasedCustomers(tx, events) {
+  const leadIds = events.map(({ leadId }) => leadId);
+  await cancelCalls(tx, await lockOpenCalls(tx, leadIds), 'lead_moved');
+  await tx.updateTable('robotCalls').set({ transcriptSummary: null }).where(isAny('leadId', leadIds)).execute();
+  await withdrawMessages(tx, leadIds);
+}
 
 export default {
   name: 'calls',
   routes,
-  jobs: [placeCalls],
+  jobs: [catchUpCalls, ...placeCalls, ...sendMessages],
   subscriptions: [
-    [['lead.created', 'lead.reopened'], callCleansingLeads],
-    [['lead.merged'], dropAbsorbedCalls],
+    [['lead.created'], callNewLeads],
+    [LEAD_CHANGES, followLeads],
+    [['lead.rescored'], followScores],
+    [['lead.merged'], cancelAbsorbedCalls],
+    [['lead.merged'], followMergedLeads('robotCalls', 'recallChecks', 'phoneCalls', 'smsMessages')],
+    [['lead.erased'], forgetErasedCustomers],
+    [['configuration.changed'], followConfiguration],
+    [['provider.recovered'], resumeAfterOutage],
   ],
 };
