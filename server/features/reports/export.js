@@ -1,7 +1,6 @@
+import { everyRow } from '../../platform/database/every-row.js';
 import { sendSpreadsheet } from '../../platform/spreadsheets/write.js';
 import { MEASURES } from './catalogue.js';
-
-const PAGE_ROWS = 1000;
 
 const KIND_HEADINGS = {
   source: 'Source',
@@ -43,16 +42,6 @@ function columnsOf(measure, timeZone) {
     ...columnsNamed({ storeName: 'Store', ownerName: 'Consultant' }),
     ...(measure === 'received' ? WHOLE_LEAD : columnsNamed({ remark: 'Remark' })),
   ].filter(Boolean);
-}
-
-/** One page at a time is in memory, and no connection is held between pages. */
-async function* everyRow(readPage) {
-  let cursor;
-  do {
-    const page = await readPage({ limit: PAGE_ROWS, cursor });
-    yield* page.items;
-    cursor = page.nextCursor;
-  } while (cursor);
 }
 
 /** Streams the detail list that `openRows` gave. */

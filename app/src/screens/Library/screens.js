@@ -1,0 +1,4 @@
+export { BusinessCardScreen } from './BusinessCardScreen';
+export { LibraryEditScreen } from './LibraryEditScreen';
+export { LibraryItemScreen } from './LibraryItemScreen';
+export { LibraryScreen } from './LibraryScreen';
