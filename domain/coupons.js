@@ -1,12 +1,11 @@
 import { shiftDay } from './calendar.js';
 import { toMajor, toMinor } from './money.js';
+import { isOpenOrder } from './order.js';
 import { fold } from './text.js';
 
 /** No character here can be taken for another one here. Their number is prime, which the check character needs. */
 export const CODE_ALPHABET = '2346789ACDEFHJKMNPRTWXY';
 const RANDOM_CHARACTERS = 11;
-
-export const UNDELIVERED = ['pending_approval', 'confirmed', 'ready'];
 
 /** What a code is looked up by: case, spaces and any kind of hyphen make no difference. */
 export const codeKey = (code) =>
@@ -46,6 +45,9 @@ export function couponState({ redeemedOrderId, voidedAt, validFrom, validTo }, d
   return day > validTo ? 'expired' : 'valid';
 }
 
+/** Whether a coupon in this state can be redeemed, today or once its campaign starts. */
+export const isLive = (state) => state === 'valid' || state === 'early';
+
 export const isForStore = ({ storeIds }, storeId) => storeIds.length === 0 || storeIds.includes(storeId);
 const isForModel = ({ models }, model) => models.length === 0 || models.map(fold).includes(fold(model));
 
@@ -53,8 +55,8 @@ const isForModel = ({ models }, model) => models.length === 0 || models.map(fold
 export function whyRefused(coupon, order, day) {
   const state = couponState(coupon, day);
   if (state !== 'valid') return state;
-  if (!UNDELIVERED.includes(order.status)) return 'order_closed';
-  if (order.hasCoupon) return 'order_has_coupon';
+  if (!isOpenOrder(order)) return 'order_closed';
+  if (order.couponAmount > 0) return 'order_has_coupon';
   if (coupon.leadId && coupon.leadId !== order.leadId) return 'wrong_customer';
   if (!isForStore(coupon, order.storeId)) return 'wrong_store';
   if (!isForModel(coupon, order.model)) return 'wrong_model';
