@@ -1,0 +1,125 @@
+import { openURL } from 'expo-linking';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CALL_RESULTS } from '../../../../domain/lifecycle';
+import { Avatar } from '../../components/Avatar';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card, Fact } from '../../components/Card';
+import { Chips } from '../../components/Chips';
+import { Toggle } from '../../components/form/ChoiceFields';
+import { Input } from '../../components/Input';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { layout } from '../../constants/theme';
+import { useRecordManualCall } from '../../redux/endpoints/calls';
+import { useToast } from '../../redux/toast';
+import { useFormat } from '../../utils/useFormat';
+import { LeadBadges } from '../Leads/LeadBadges';
+
+function Customer({ lead }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const canDial = lead.phone && !lead.doNotCall;
+  return (
+    <Card>
+      <View style={layout.row}>
+        <Avatar name={lead.name} size={52} />
+        <View style={[layout.grow, layout.tight]}>
+          <Text variant="heading">{lead.name}</Text>
+          <View style={layout.wrap}>
+            <LeadBadges lead={lead} />
+          </View>
+        </View>
+      </View>
+      <Banner tone={lead.doNotCall ? 'red' : 'grey'} text={t(`manualCleansing.why.${lead.why}`)} />
+      <Fact label={t('leads.field.model')} value={lead.model} />
+      <Fact label={t('leads.field.budget')} value={lead.budget && format.money(lead.budget)} />
+      <Fact label={t('leads.field.source')} value={lead.sourceName} />
+      {lead.notes && <Text lines={4}>{lead.notes}</Text>}
+      {lead.unreachableCount > 0 && <Text tone="orange">{t('manualCleansing.lastTry')}</Text>}
+      {canDial && (
+        <Button
+          large
+          kind="success"
+          icon="call"
+          title={t('manualCleansing.dial', { phone: format.phone(lead.phone) })}
+          onPress={() => void openURL(`tel:${lead.phone}`)}
+        />
+      )}
+      {!canDial && lead.email && (
+        <Button large icon="mail" title={lead.email} onPress={() => void openURL(`mailto:${lead.email}`)} />
+      )}
+    </Card>
+  );
+}
+
+/** One lead, and the four results under the thumb. `onDone` is called when it has been recorded or skipped. */
+export function ManualCall({ lead, subtitle, onDone }) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const record = useRecordManualCall();
+  const [heard, setHeard] = useState({ note: '', storeContacted: null, doNotCall: false });
+  const [isSaving, setSaving] = useState(false);
+  const hear = (field) => (value) => setHeard({ ...heard, [field]: value });
+
+  async function save(result) {
+    setSaving(true);
+    const { status, storeName } = await record({ leadId: lead.id, result, ...heard }).finally(() => setSaving(false));
+    const outcome = status === 'valid' && storeName ? 'atStore' : 'saved';
+    toast(t(`manualCleansing.${outcome}`, { name: lead.name, storeName, result: t(`callResults.${result}`) }));
+    onDone();
+  }
+
+  const results = [CALL_RESULTS.slice(0, 2), CALL_RESULTS.slice(2)].map((pair) => (
+    <View key={pair[0]} style={layout.row}>
+      {pair.map((result) => (
+        <View key={result} style={layout.grow}>
+          <Button
+            kind={result === 'reachable_interested' ? 'primary' : 'outline'}
+            title={t(`manualCleansing.result.${result}`)}
+            disabled={isSaving}
+            onPress={() => save(result)}
+          />
+        </View>
+      ))}
+    </View>
+  ));
+  const question = t('manualCleansing.storeContacted', { storeName: lead.recalledFromName });
+  const answers = [true, false].map((value) => ({
+    value,
+    label: t(value ? 'manualCleansing.yes' : 'manualCleansing.no'),
+  }));
+
+  return (
+    <Screen
+      title={t('screens.ManualCleansing')}
+      subtitle={subtitle}
+      actions={<Button kind="link" title={t('manualCleansing.skip')} onPress={onDone} />}
+      footer={results}
+      scroll
+    >
+      <Customer lead={lead} />
+      <Card>
+        {lead.status === 'recalled' && (
+          <View>
+            <Text variant="strong">{question}</Text>
+            <Chips
+              label={question}
+              options={answers}
+              value={heard.storeContacted}
+              onChange={hear('storeContacted')}
+              optional
+            />
+          </View>
+        )}
+        <Text variant="label">{t('manualCleansing.note')}</Text>
+        <Input label={t('manualCleansing.note')} maxLength={2000} value={heard.note} onChangeText={hear('note')} />
+        {lead.phone && !lead.doNotCall && (
+          <Toggle label={t('manualCleansing.doNotCall')} value={heard.doNotCall} onChange={hear('doNotCall')} />
+        )}
+      </Card>
+    </Screen>
+  );
+}

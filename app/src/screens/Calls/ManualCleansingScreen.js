@@ -1,0 +1,47 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Empty, Loaded } from '../../components/QueryStates';
+import { Screen } from '../../components/Screen';
+import { useManualCalls } from '../../redux/endpoints/calls';
+import { ManualCall } from './ManualCall';
+
+export function ManualCleansingScreen() {
+  const { t } = useTranslation();
+  const query = useManualCalls();
+  const { items, hasNextPage, isFetching, isError, fetchNextPage } = query;
+  const [passedIds, setPassedIds] = useState([]);
+  const remaining = items.filter(({ id }) => !passedIds.includes(id));
+
+  // The lead in hand stays put while better ones arrive, or its result would go to the wrong customer.
+  const [lead, setLead] = useState(null);
+  if (!lead && remaining.length > 0) setLead(remaining[0]);
+
+  useEffect(() => {
+    if (remaining.length <= 1 && hasNextPage && !isFetching && !isError) fetchNextPage();
+  }, [remaining.length, hasNextPage, isFetching, isError, fetchNextPage]);
+
+  function moveOn() {
+    setPassedIds([...passedIds, lead.id]);
+    setLead(null);
+  }
+
+  if (lead) {
+    const count = Math.max(1, remaining.length);
+    const subtitle = t('manualCleansing.waiting', { count, shown: `${count}${hasNextPage ? '+' : ''}` });
+    return <ManualCall key={lead.id} lead={lead} subtitle={subtitle} onDone={moveOn} />;
+  }
+  return (
+    <Screen title={t('screens.ManualCleansing')} scroll>
+      <Loaded query={query}>
+        {() => (
+          <Empty icon="checkmark-done-outline" title={t('manualCleansing.none')} hint={t('manualCleansing.noneHint')}>
+            {items.length > 0 && !isFetching && (
+              <Button kind="outline" title={t('manualCleansing.showSkipped')} onPress={() => setPassedIds([])} />
+            )}
+          </Empty>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RecordListScreen } from '../../components/RecordListScreen';
+import { useOpen } from '../../navigation/AreasContext';
+import { usePackages } from '../../redux/endpoints/calls';
+import { useProfile } from '../../redux/session';
+import { PackageCard } from './PackageCard';
+import { PackageSheet, SecretSheet } from './PackageSheets';
+
+function AddPackage({ onClose }) {
+  const open = useOpen();
+  const [added, setAdded] = useState(null);
+  if (!added) return <PackageSheet onSaved={setAdded} onClose={onClose} />;
+
+  function showPackage() {
+    onClose();
+    open('Package', { id: added.id });
+  }
+  return <SecretSheet secret={added.secret} onClose={showPackage} />;
+}
+
+export function PackagesScreen() {
+  const { t } = useTranslation();
+  const open = useOpen();
+  const { role } = useProfile();
+  return (
+    <RecordListScreen
+      title={t('screens.Packages')}
+      subtitle={t('packages.subtitle')}
+      query={usePackages()}
+      canAdd={role === 'admin'}
+      empty={{ icon: 'call-outline', title: t('packages.none'), hint: t(`packages.noneHint.${role}`) }}
+      editor={(_new, close) => <AddPackage onClose={close} />}
+      row={(bought) => <PackageCard bought={bought} onPress={() => open('Package', { id: bought.id })} />}
+    />
+  );
+}
