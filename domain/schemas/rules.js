@@ -1,12 +1,14 @@
 import { z } from 'zod';
 import { joinCondition, NUMBER_FIELDS, operatorsFor, parseCondition, RATING_FIELDS, RATINGS } from '../scoring.js';
-import { id, oneOf, optionalText, requiredText, text, wholeNumber } from './fields.js';
+import { id, ids, oneOf, optionalText, requiredText, text, wholeNumber } from './fields.js';
+
+export const CHANNELS = ['online', 'offline'];
 
 const points = wholeNumber(-100, 100);
 
 export const sourceSchema = z.object({
   name: requiredText(100),
-  channel: oneOf(['online', 'offline']),
+  channel: oneOf(CHANNELS),
   weight: points,
   region: optionalText(100),
   active: z.boolean().optional(),
@@ -49,3 +51,5 @@ export const MAX_WEIGHT = 10;
 
 /** A consultant's part in automatic assignment. Weight 0 leaves them out. */
 export const shareSchema = z.object({ weight: wholeNumber(0, MAX_WEIGHT), availableToday: z.boolean() });
+
+export const heirsSchema = z.object({ toUserIds: ids(100) });

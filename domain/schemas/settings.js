@@ -1,6 +1,7 @@
 import { isSupportedCountry } from 'libphonenumber-js';
 import { z } from 'zod';
 import { DEFAULT_TAG_KEYWORDS } from '../tags.js';
+import { fold } from '../text.js';
 import { hours, requiredText, timeZone, wholeNumber } from './fields.js';
 
 const MINUTES_IN_A_WEEK = 7 * 24 * 60;
@@ -14,6 +15,20 @@ export const localeSchema = z.object({
   timeZone,
 });
 
+const tagSchema = z.object({
+  tag: requiredText(40).toLowerCase(),
+  keywords: z.array(requiredText(60)).min(1, 'Required').max(50),
+});
+const lostReason = requiredText(100);
+const eachOnce = (keyOf) => (entries) => new Set(entries.map(keyOf)).size === entries.length;
+const splitList = (typed) => typed.split(/[,\n]/).filter((word) => word.trim());
+
+/** The editors' forms, which parse to one entry of their list. */
+export const typedTagSchema = tagSchema.extend({
+  keywords: z.string().transform(splitList).pipe(tagSchema.shape.keywords),
+});
+export const typedLostReasonSchema = z.object({ reason: lostReason }).transform(({ reason }) => reason);
+
 export const settingsSchema = localeSchema.extend({
   callingHours: hours,
   cleanseNewAfterMinutes: minutes,
@@ -24,11 +39,17 @@ export const settingsSchema = localeSchema.extend({
   callTimeoutMinutes: minutes,
   autoVerifyRecalls: z.boolean(),
   tagKeywords: z
-    .array(
-      z.object({ tag: requiredText(40).toLowerCase(), keywords: z.array(requiredText(60)).min(1, 'Required').max(50) }),
-    )
-    .max(100),
-  lostReasons: z.array(requiredText(100)).min(1, 'Keep at least one').max(50),
+    .array(tagSchema)
+    .max(100)
+    .refine(
+      eachOnce(({ tag }) => tag),
+      'This tag exists already',
+    ),
+  lostReasons: z
+    .array(lostReason)
+    .min(1, 'Keep at least one')
+    .max(50)
+    .refine(eachOnce(fold), 'This reason exists already'),
 });
 
 export const DEFAULT_SETTINGS = {

@@ -16,3 +16,4 @@ create table approvals (
 create index approvals_by_store on approvals (store_id, status, created_at);
 create index approvals_by_ref on approvals (ref_id);
 create index approvals_by_lead on approvals (lead_id);
+create index approvals_newest on approvals (status, created_at, id);

@@ -78,7 +78,9 @@ export function approvalsOf(db, caller) {
     .innerJoin('users', 'users.id', 'approvals.requesterId')
     .innerJoin('stores', 'stores.id', 'approvals.storeId')
     .leftJoin('leads', 'leads.id', 'approvals.leadId')
+    .leftJoin('users as deciders', 'deciders.id', 'approvals.decidedBy')
     .selectAll('approvals')
+    .select('deciders.name as deciderName')
     .select(['users.name as requesterName', 'stores.name as storeName', isDecidableBy(caller).as('canDecide')])
     // Asking for a colleague's lead must not show the consultant who it is.
     .select(
@@ -87,8 +89,9 @@ export function approvalsOf(db, caller) {
   return inScope(approvals, caller, { store: 'approvals.storeId', owner: 'approvals.requesterId' });
 }
 
-export function listApprovals(db, caller, { status, type, ...page }) {
-  const matching = whereGiven(approvalsOf(db, caller), { 'approvals.status': status, 'approvals.type': type });
+export function listApprovals(db, caller, { status, type, forMe, ...page }) {
+  let matching = whereGiven(approvalsOf(db, caller), { 'approvals.status': status, 'approvals.type': type });
+  if (forMe) matching = matching.where(isDecidableBy(caller)).where('approverRole', '=', caller.role);
   return pageOf(matching, page, { by: ['approvals.createdAt', 'approvals.id'] });
 }
 

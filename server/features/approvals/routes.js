@@ -1,5 +1,5 @@
 import { MANAGEMENT, STAFF } from '../../../domain/roles.js';
-import { idParams, oneOf, pageQuery, reasonBody, text } from '../../../domain/schemas/fields.js';
+import { flag, idParams, oneOf, pageQuery, reasonBody, text } from '../../../domain/schemas/fields.js';
 import { decideApproval, listApprovals, readApproval } from './approvals.js';
 
 export const routes = [
@@ -7,10 +7,11 @@ export const routes = [
     method: 'GET',
     url: '/approvals',
     access: STAFF,
-    summary: 'List approvals, newest first',
+    summary: "List approvals, newest first. `forMe` keeps those that wait for the caller's role",
     query: pageQuery.extend({
       status: oneOf(['pending', 'approved', 'rejected']).optional(),
       type: text(20).optional(),
+      forMe: flag.optional(),
     }),
     read: (db, { caller, query }) => listApprovals(db, caller, query),
   },

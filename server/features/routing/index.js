@@ -3,7 +3,7 @@ import { moveTasksWithLeads, refuseLeavingWithWork } from './inheritance.js';
 import { rescoreLeads, startRescoring } from './rescoring.js';
 import { routes } from './routes.js';
 import { assignAutomatically, assignOnArrival } from './team.js';
-import { transferApprovedLeads, withdrawTransfersOfLeavers, withdrawTransfersOfRecalled } from './transfers.js';
+import { EVENTS_THAT_END_TRANSFERS, transferApprovedLeads, withdrawMootTransfers } from './transfers.js';
 
 export default {
   name: 'routing',
@@ -13,9 +13,8 @@ export default {
     [['configuration.changed'], startRescoring],
     [['lead.created', 'lead.dispatched', 'lead.reopened'], assignOnArrival],
     [['lead.assigned', 'work.inherited'], moveTasksWithLeads],
-    [['lead.recalled'], withdrawTransfersOfRecalled],
     [['approval.decided'], transferApprovedLeads],
     [['user.leaving'], refuseLeavingWithWork],
-    [['user.leaving'], withdrawTransfersOfLeavers],
+    [EVENTS_THAT_END_TRANSFERS, withdrawMootTransfers],
   ],
 };

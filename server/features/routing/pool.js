@@ -65,7 +65,7 @@ export const returnMany = (tx, caller, { leadIds }) =>
       return !store.active && conflict('store_inactive', `${store.name} is inactive`);
     },
     async act(batch, leads) {
-      const followedUpInTime = leads.filter(({ poolReason }) => poolReason === 'followed_up_in_time');
+      const followedUpInTime = leads.filter(({ poolReason }) => poolReason === 'contacted_in_time');
       const moves = leads.map((lead) => ({ lead, storeId: storeToReturnTo(batch, lead), why: { returned: true } }));
       await moveToStores(batch, moves);
       await restoreOwners(batch, followedUpInTime);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { ADMINS, MANAGEMENT, STAFF } from '../../../domain/roles.js';
 import { id, idParams, ids, requiredText } from '../../../domain/schemas/fields.js';
-import { shareSchema } from '../../../domain/schemas/rules.js';
+import { heirsSchema, shareSchema } from '../../../domain/schemas/rules.js';
 import { inheritLeads, inheritWork, readOpenWork } from './inheritance.js';
 import { readWaitingLeads, returnMany } from './pool.js';
 import { readRescoring } from './rescoring.js';
@@ -10,7 +10,7 @@ import { requestTransfer } from './transfers.js';
 
 const withHeirs = (fields) =>
   z
-    .object({ toUserId: id.optional(), toUserIds: ids(100).optional(), ...fields })
+    .object({ toUserId: id.optional(), toUserIds: heirsSchema.shape.toUserIds.optional(), ...fields })
     .refine(({ toUserId, toUserIds }) => Boolean(toUserId) !== Boolean(toUserIds), {
       path: ['toUserId'],
       error: 'Give either toUserId or toUserIds',

@@ -1,6 +1,7 @@
 import { canMove, isOpen } from '../../../domain/lifecycle.js';
 import { toE164 } from '../../../domain/phone.js';
 import { PHONE_HINT } from '../../../domain/schemas/leads.js';
+import { distinct, idsOf } from '../../platform/collections.js';
 import { findRow, isAny } from '../../platform/database/rows.js';
 import { conflict, found, invalid } from '../../platform/errors.js';
 import { requestApproval } from '../approvals/approvals.js';
@@ -53,19 +54,26 @@ export async function transferApprovedLeads(tx, events) {
   }
 }
 
-const withdrawTransfers = (tx, column, ids) =>
-  pendingTransfers(tx.deleteFrom('approvals')).where(isAny(column, ids)).execute();
+const isGranted = ({ leadId, ownerId }, request) => request.leadId === leadId && request.requesterId === ownerId;
 
-export const withdrawTransfersOfRecalled = (tx, events) =>
-  withdrawTransfers(
-    tx,
-    'refId',
-    events.map(({ recalledId }) => recalledId),
-  );
+/** For each event that can make a request pointless, whether it does so to this one. */
+const IS_MOOT = {
+  'lead.recalled': ({ recalledId }, request) => request.refId === recalledId,
+  'lead.assigned': isGranted,
+  'work.inherited': isGranted,
+  'user.leaving': ({ ownerId }, request) => request.requesterId === ownerId,
+};
 
-export const withdrawTransfersOfLeavers = (tx, events) =>
-  withdrawTransfers(
-    tx,
-    'requesterId',
-    events.map(({ ownerId }) => ownerId),
-  );
+export const EVENTS_THAT_END_TRANSFERS = Object.keys(IS_MOOT);
+
+export async function withdrawMootTransfers(tx, events) {
+  const requests = await pendingTransfers(tx.selectFrom('approvals').selectAll())
+    .where(isAny('storeId', distinct(events.map(({ storeId }) => storeId))))
+    .execute();
+  const moot = requests.filter((request) => events.some((event) => IS_MOOT[event.type](event, request)));
+  if (moot.length > 0)
+    await tx
+      .deleteFrom('approvals')
+      .where(isAny('id', idsOf(moot)))
+      .execute();
+}

@@ -10,13 +10,24 @@ import { RecordListScreen } from '../../components/RecordListScreen';
 import { useAddStore, useChangeStore, useStores } from '../../redux/endpoints/accounts';
 import { joinParts } from '../../utils/joinParts';
 import { useFormat } from '../../utils/useFormat';
+import { describeWeek, OpeningHoursField } from './OpeningHoursField';
+
+const NEW_STORE = {
+  name: '',
+  region: '',
+  discountThreshold: null,
+  timeZone: null,
+  dailyCap: null,
+  openingHours: null,
+  active: true,
+};
 
 function StoreSheet({ store, onClose }) {
   const { t } = useTranslation();
   const [addStore, changeStore] = [useAddStore(), useChangeStore()];
   const form = useSaveForm({
     schema: storeSchema,
-    defaults: { name: '', region: '', discountThreshold: null, timeZone: null, active: true, ...store },
+    defaults: { ...NEW_STORE, ...store },
     save: (values) => (store.id ? changeStore({ ...values, id: store.id }) : addStore(values)).then(onClose),
   });
   return (
@@ -37,6 +48,8 @@ function StoreSheet({ store, onClose }) {
         autoCapitalize="none"
         nullable
       />
+      <NumberField form={form} name="dailyCap" label={t('rules.field.dailyCap')} hint={t('stores.capHint')} />
+      <OpeningHoursField form={form} />
       <ToggleField form={form} name="active" label={t('common.active')} hint={t('stores.activeHint')} />
     </EditSheet>
   );
@@ -59,6 +72,8 @@ export function StoresScreen() {
           details={[
             joinParts(store.region, store.timeZone),
             t('stores.thresholdLine', { amount: format.money(store.discountThreshold) }),
+            store.openingHours && describeWeek(store.openingHours, t),
+            store.dailyCap !== null && t('stores.capLine', { count: store.dailyCap }),
           ]}
           aside={!store.active && <Badge text={t('common.inactive')} />}
           onPress={edit}

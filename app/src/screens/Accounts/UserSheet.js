@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ROLES } from '../../../../domain/roles';
 import { passwordResetSchema, userChangeSchema, userSchema } from '../../../../domain/schemas/accounts';
+import { Button } from '../../components/Button';
 import { ChipsField, PickerField, ToggleField } from '../../components/form/ChoiceFields';
 import { EditSheet } from '../../components/form/EditSheet';
 import { PasswordField, TextField } from '../../components/form/TextFields';
@@ -9,6 +11,7 @@ import { optionsOf } from '../../components/Picker';
 import { SheetButton } from '../../components/SheetButton';
 import { useAddUser, useChangeUser } from '../../redux/endpoints/accounts';
 import { useProfile } from '../../redux/session';
+import { HandoverSheet } from '../Team/HandoverSheet';
 
 function PasswordResetSheet({ user, onClose }) {
   const { t } = useTranslation();
@@ -29,10 +32,21 @@ export function UserSheet({ user, stores, onClose }) {
   const { t } = useTranslation();
   const { role, store } = useProfile();
   const [addUser, changeUser] = [useAddUser(), useChangeUser()];
+  const [blocked, setBlocked] = useState(null);
+  const change = (values) => changeUser({ ...values, id: user.id }).then(onClose);
+
+  async function changeUnlessBlocked(values) {
+    try {
+      await change(values);
+    } catch (error) {
+      if (error.code !== 'work_remains') throw error;
+      setBlocked(values);
+    }
+  }
   const form = useSaveForm({
     schema: user.id ? userChangeSchema : userSchema,
     defaults: user.id ? user : { name: '', account: '', password: '', role: 'consultant', storeId: store?.id ?? null },
-    save: (values) => (user.id ? changeUser({ ...values, id: user.id }) : addUser(values)).then(onClose),
+    save: (values) => (user.id ? changeUnlessBlocked(values) : addUser(values).then(onClose)),
   });
 
   return (
@@ -73,6 +87,13 @@ export function UserSheet({ user, stores, onClose }) {
           />
           <PasswordField form={form} name="password" label={t('accounts.password')} hint={t('accounts.passwordHint')} />
         </>
+      )}
+      {blocked && (
+        <HandoverSheet user={user} blockedSave={() => change(blocked)} onClose={() => setBlocked(null)}>
+          {!user.suspended && (
+            <Button kind="link" title={t('handover.suspend')} onPress={() => change({ suspended: true })} />
+          )}
+        </HandoverSheet>
       )}
     </EditSheet>
   );

@@ -1,8 +1,10 @@
 import { ADMINS } from '../../../../domain/roles';
 import { ROUTING_ACTIONS } from './routingActions';
 import { PoolScreen } from './PoolScreen';
+import { WaitingPanel } from './WaitingPanel';
 
 export default {
   screens: { Pool: { path: 'pool', roles: ADMINS, tabFor: ADMINS, icon: 'funnel', component: PoolScreen } },
   bulkActions: ROUTING_ACTIONS,
+  homePanels: [WaitingPanel],
 };

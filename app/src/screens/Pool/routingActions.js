@@ -1,28 +1,22 @@
-import { useTranslation } from 'react-i18next';
 import { CALL_RESULTS, canMove, isOpenInStore } from '../../../../domain/lifecycle';
 import { ADMINS, MANAGEMENT } from '../../../../domain/roles';
 import { ChoiceSheet } from '../../components/ChoiceSheet';
 import { ReasonSheet } from '../../components/form/ReasonSheet';
+import { ConfirmSheet } from '../../components/Sheet';
 import { useAllUsers, useStores } from '../../redux/endpoints/accounts';
 import { useAssignLeads, useCleanseLeads, useDispatchLeads, useRecallLeads } from '../../redux/endpoints/leads';
-
-/** The props that every action's sheet shares, and `run(fields)`, which sends the command for its leads. */
-function useAction(name, send, { leads, onDone, onClose }) {
-  const { t } = useTranslation();
-  const subtitle = leads.length === 1 ? leads[0].name : t('leads.count', { count: leads.length });
-  const run = async (fields) => onDone(await send({ leadIds: leads.map(({ id }) => id), ...fields }));
-  return { t, run, sheet: { title: t(`bulk.${name}.title`), subtitle, onClose } };
-}
+import { useReturnLeads } from '../../redux/endpoints/routing';
+import { useBulkAction } from './useBulkAction';
 
 function AssignSheet(props) {
-  const { t, run, sheet } = useAction('assign', useAssignLeads(), props);
+  const { t, run, sheet } = useBulkAction('assign', useAssignLeads(), props);
   const staff = useAllUsers({ storeId: props.leads.find(isOpenInStore)?.storeId, active: true });
   const options = staff.items.map(({ id, name, role }) => ({ value: id, label: name, detail: t(`roles.${role}`) }));
   return <ChoiceSheet {...sheet} query={staff} options={options} onChoose={(ownerId) => run({ ownerId })} />;
 }
 
 function CleanseSheet(props) {
-  const { t, run, sheet } = useAction('cleanse', useCleanseLeads(), props);
+  const { t, run, sheet } = useBulkAction('cleanse', useCleanseLeads(), props);
   const options = CALL_RESULTS.map((value) => ({
     value,
     label: t(`callResults.${value}`),
@@ -32,7 +26,7 @@ function CleanseSheet(props) {
 }
 
 function DispatchSheet(props) {
-  const { run, sheet } = useAction('dispatch', useDispatchLeads(), props);
+  const { run, sheet } = useBulkAction('dispatch', useDispatchLeads(), props);
   const stores = useStores();
   const options = stores.items
     .filter(({ active }) => active)
@@ -41,11 +35,30 @@ function DispatchSheet(props) {
 }
 
 function RecallSheet(props) {
-  const { t, run, sheet } = useAction('recall', useRecallLeads(), props);
+  const { t, run, sheet } = useBulkAction('recall', useRecallLeads(), props);
   return <ReasonSheet {...sheet} saveTitle={t('bulk.recall.button')} onSave={(reason) => run({ reason })} />;
 }
 
+function ReturnSheet(props) {
+  const { t, run, sheet } = useBulkAction('return', useReturnLeads(), props);
+  return (
+    <ConfirmSheet
+      {...sheet}
+      message={t('bulk.return.message')}
+      confirmTitle={t('bulk.return.button')}
+      onConfirm={() => run()}
+    />
+  );
+}
+
 export const ROUTING_ACTIONS = [
+  {
+    name: 'return',
+    icon: 'return-down-back-outline',
+    roles: ADMINS,
+    suits: ({ poolReason }) => ['recalled_from_store', 'contacted_in_time'].includes(poolReason),
+    Sheet: ReturnSheet,
+  },
   { name: 'assign', icon: 'person-outline', roles: MANAGEMENT, suits: isOpenInStore, Sheet: AssignSheet },
   {
     name: 'cleanse',

@@ -1,0 +1,110 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { unreachableRules } from '../../../../domain/dispatch';
+import { placedDispatchRuleSchema } from '../../../../domain/schemas/rules';
+import { Badge } from '../../components/Badge';
+import { Banner } from '../../components/Banner';
+import { RowCard } from '../../components/Card';
+import { PickerField } from '../../components/form/ChoiceFields';
+import { TextField } from '../../components/form/TextFields';
+import { optionsOf } from '../../components/Picker';
+import { RecordListScreen } from '../../components/RecordListScreen';
+import { useStores } from '../../redux/endpoints/accounts';
+import { useSources } from '../../redux/endpoints/leads';
+import { DISPATCH_RULE_EDITS, useDispatchRules } from '../../redux/endpoints/rules';
+import { RuleSheet } from './RuleSheet';
+import { DispatchEffect } from './Trial';
+import { describeMatch, describeUnreachable, nameIn } from './wording';
+
+const KIND = { edits: DISPATCH_RULE_EDITS, schema: placedDispatchRuleSchema, Effect: DispatchEffect };
+
+function DispatchRuleSheet({ rule, rules, stores, sources, onClose }) {
+  const { t } = useTranslation();
+  const { id, region = '', sourceId = null, storeId = null } = rule;
+  const others = rules.filter((other) => other.id !== id);
+  const number = id ? rules.findIndex((other) => other.id === id) + 1 : rules.length + 1;
+  const places = [...others, null].map((next, index) => ({
+    value: index + 1,
+    label: next
+      ? t('rules.dispatch.before', { number: index + 1, store: nameIn(stores, next.storeId) })
+      : t('rules.dispatch.last', { number: index + 1 }),
+    detail: next ? describeMatch(next, sources, t) : undefined,
+  }));
+
+  return (
+    <RuleSheet
+      kind={KIND}
+      id={id}
+      defaults={{ region, sourceId, storeId, number }}
+      title={id ? t('rules.dispatch.edit', { number }) : t('rules.dispatch.add')}
+      onClose={onClose}
+    >
+      {(form) => (
+        <>
+          <TextField form={form} name="region" label={t('rules.field.region')} hint={t('rules.hint.ruleRegion')} />
+          <PickerField
+            form={form}
+            name="sourceId"
+            label={t('rules.field.sourceId')}
+            options={optionsOf(sources)}
+            noneLabel={t('rules.dispatch.anySource')}
+          />
+          <PickerField
+            form={form}
+            name="storeId"
+            label={t('rules.field.storeId')}
+            options={stores.map((store) => ({ value: store.id, label: store.name, detail: store.region }))}
+          />
+          <PickerField form={form} name="number" label={t('rules.field.number')} options={places} />
+        </>
+      )}
+    </RuleSheet>
+  );
+}
+
+function storeLimit(store, t) {
+  if (!store) return null;
+  if (!store.active) return t('rules.dispatch.storeInactive');
+  return store.dailyCap !== null && t('stores.capLine', { count: store.dailyCap });
+}
+
+export function DispatchRulesScreen() {
+  const { t } = useTranslation();
+  const [query, stores, sources] = [useDispatchRules(), useStores().items, useSources().items];
+  const rules = query.items;
+  const storesById = useMemo(() => new Map(stores.map((store) => [store.id, store])), [stores]);
+  const unreachable = useMemo(
+    () => (rules.every(({ storeId }) => storesById.has(storeId)) ? unreachableRules(rules, storesById) : []),
+    [rules, storesById],
+  );
+
+  function row(rule, edit) {
+    const store = storesById.get(rule.storeId);
+    const hidden = unreachable.find(({ id }) => id === rule.id);
+    return (
+      <RowCard
+        icon="navigate-outline"
+        tone="teal"
+        title={store?.name}
+        details={[describeMatch(rule, sources, t), storeLimit(store, t)]}
+        aside={<Badge text={t('rules.dispatch.edit', { number: rules.indexOf(rule) + 1 })} />}
+        onPress={edit}
+      >
+        {hidden && <Banner tone="orange" icon="warning-outline" text={describeUnreachable(hidden, t)} />}
+      </RowCard>
+    );
+  }
+
+  return (
+    <RecordListScreen
+      title={t('screens.DispatchRules')}
+      subtitle={t('rules.dispatch.subtitle')}
+      query={query}
+      empty={{ icon: 'navigate-outline', title: t('rules.dispatch.none'), hint: t('rules.dispatch.noneHint') }}
+      editor={(rule, close) => (
+        <DispatchRuleSheet rule={rule} rules={rules} stores={stores} sources={sources} onClose={close} />
+      )}
+      row={row}
+    />
+  );
+}

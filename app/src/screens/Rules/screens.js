@@ -1,0 +1,9 @@
+export { DispatchRulesScreen } from './DispatchRulesScreen';
+export { FollowUpRulesScreen } from './FollowUpRulesScreen';
+export { LostReasonsScreen } from './LostReasonsScreen';
+export { RatingRulesScreen } from './RatingRulesScreen';
+export { RuleChangesScreen } from './RuleChangesScreen';
+export { RulesScreen } from './RulesScreen';
+export { SettingsScreen } from './SettingsScreen';
+export { SourcesScreen } from './SourcesScreen';
+export { TagKeywordsScreen } from './TagKeywordsScreen';
