@@ -5,8 +5,8 @@ export const FOLLOW_UP_TYPES = ['call', 'visit', 'message'];
 export const NOTES_LIMIT = 10_000;
 export const PHONE_HINT = 'Enter a full phone number, with + and the country code if it is from abroad';
 
-/** What every entry that can wait in the phone's queue may carry. */
-const queueable = { id: id.optional(), queued: z.boolean().optional() };
+/** Marks a write that waited in the phone's queue, whose author is no longer there to answer a question. */
+const queued = z.boolean().optional();
 
 export const leadFieldsSchema = z.object({
   name: requiredText(200),
@@ -21,10 +21,18 @@ export const leadFieldsSchema = z.object({
   tags: z.array(requiredText(40).toLowerCase()).max(30).optional(),
 });
 
-export const leadEntrySchema = leadFieldsSchema.extend({ ...queueable, storeId: id.nullish() });
+export const leadEntrySchema = leadFieldsSchema.extend({ id: id.optional(), queued, storeId: id.nullish() });
+
+export const LEAD_FIELDS = Object.keys(leadFieldsSchema.shape);
+
+/** `updatedAt` is when the edit was made, `baseUpdatedAt` the version it started from. An `editId` applies once. */
+export const leadEditSchema = leadFieldsSchema
+  .extend({ editId: id, queued, updatedAt: instant, baseUpdatedAt: instant })
+  .partial();
 
 export const followUpSchema = z.object({
-  ...queueable,
+  id: id.optional(),
+  queued,
   leadId: id,
   type: oneOf(FOLLOW_UP_TYPES),
   note: text(NOTES_LIMIT),

@@ -9,3 +9,6 @@ create table notices (
 );
 create index notices_by_audience on notices (audience, id);
 create index notices_by_lead on notices (lead_id) where lead_id is not null;
+
+-- A user has read every notice up to this one.
+create table inbox_marks (user_id uuid primary key references users, read_up_to bigint not null);

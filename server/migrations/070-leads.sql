@@ -45,7 +45,12 @@ create table leads (
 );
 create index leads_newest on leads (created_at, id);
 create index leads_by_store on leads (store_id, created_at, id) where store_id is not null;
-create index leads_by_store_and_status on leads (store_id, status, created_at, id);
+create index leads_by_store_and_status on leads (store_id, status, created_at, id) where store_id is not null;
+create index leads_in_pool on leads (status, created_at, id) where store_id is null;
+-- A store's open leads, which stay few while its closed ones pile up.
+create index leads_being_worked on leads (store_id, owner_id, created_at, id) where next_follow_up_at is not null;
+create index leads_overdue on leads (overdue_since) where overdue_since is not null;
+create index leads_by_tag on leads using gin (tags) where tags <> '{}';
 create index leads_by_owner on leads (owner_id, created_at, id) where owner_id is not null;
 create index leads_by_email on leads (email) where email is not null;
 create index leads_by_search on leads using gin (search gin_trgm_ops);
@@ -87,11 +92,14 @@ create table tasks (
   title text not null,
   due_at timestamptz not null,
   done boolean not null default false,
-  done_at timestamptz
+  done_at timestamptz,
+  announced boolean not null default false
 );
 create unique index one_follow_up_task_a_lead on tasks (lead_id) where kind = 'follow_up' and not done;
 create index tasks_by_lead on tasks (lead_id);
-create index tasks_by_user on tasks (user_id, done, due_at);
+create index tasks_by_user on tasks (user_id, done, due_at, id);
+create index tasks_to_announce on tasks (due_at) where not done and not announced;
+create index tasks_done_by_user on tasks (user_id, done_at, id) where done;
 create index tasks_by_store on tasks (store_id, done, due_at);
 
 create table do_not_call (phone text primary key, added_at timestamptz not null);

@@ -1,19 +1,26 @@
 import { sql } from 'kysely';
-import { endOfLocalDay } from '../../../domain/calendar.js';
-import { clock } from '../../platform/clock.js';
-import { loadNetwork } from '../accounts/network.js';
+import { idsOf } from '../../platform/collections.js';
+import { isAny } from '../../platform/database/rows.js';
 import { leadsInScope, listedLeads, VIEWS } from '../leads/queries.js';
-import { tasksOf } from '../tasks/queries.js';
+import { tasksOf, taskViews } from '../tasks/queries.js';
 
 const SHOWN = 5;
 /** Counting stops here, so Home costs the same however many leads there are. */
 const COUNT_LIMIT = 1000;
 
+/** `listed` goes from the most urgent view to the least. Each of them is also counted. */
 const VIEWS_BY_ROLE = {
-  admin: { counted: ['cleansing', 'unmatched', 'recalled'], listed: ['unmatched', 'recalled'] },
-  manager: { counted: ['unassigned', 'fresh', 'overdue'], listed: ['unassigned', 'overdue', 'fresh'] },
+  admin: { counted: ['cleansing', 'unmatched', 'recalled'], listed: ['recalled', 'unmatched'] },
+  manager: {
+    counted: ['unassigned', 'untouched', 'fresh', 'overdue'],
+    listed: ['unassigned', 'untouched', 'overdue', 'fresh'],
+  },
   consultant: { counted: ['fresh', 'overdue', 'inStores'], listed: ['overdue', 'fresh'] },
 };
+
+/** In a store the earliest deadline comes first. The pool has none, so there the oldest lead does. */
+const urgency = ({ role }) =>
+  role === 'admin' ? sql`leads.created_at` : sql`coalesce(leads.overdue_since, leads.next_follow_up_at)`;
 
 const countOf = (query) =>
   sql`(select count(*) from ${query
@@ -21,12 +28,10 @@ const countOf = (query) =>
     .select(sql`1`.as('one'))
     .limit(COUNT_LIMIT)} as counted)`;
 
+/** Counts, and the first few leads of each view and tasks of the day. A lead appears once, where it is most urgent. */
 export async function readHome(db, caller) {
   const { counted, listed } = VIEWS_BY_ROLE[caller.role];
-  const now = clock.now();
-  const endOfToday = endOfLocalDay(now, (await loadNetwork(db)).timeZoneOf(caller.storeId));
-  const dueToday = tasksOf(db, caller).where('done', '=', false).where('dueAt', '<', endOfToday);
-
+  const dueToday = tasksOf(db, caller).where((await taskViews(db, caller)).today);
   const counts = await db
     .selectNoFrom([
       ...counted.map((view) => countOf(leadsInScope(db.selectFrom('leads'), caller).where(VIEWS[view]())).as(view)),
@@ -35,10 +40,15 @@ export async function readHome(db, caller) {
     .executeTakeFirstOrThrow();
 
   const leads = {};
+  const shownIds = () => idsOf(Object.values(leads).flat());
   for (const view of listed) {
-    const newest = listedLeads(db, caller).where(VIEWS[view]()).orderBy('statusSince', 'desc');
-    leads[view] = counts[view] > 0 ? await newest.limit(SHOWN).execute() : [];
+    const inView = listedLeads(db, caller)
+      .where(VIEWS[view]())
+      .where(sql`not ${isAny('leads.id', shownIds())}`);
+    leads[view] = counts[view] > 0 ? await inView.orderBy(urgency(caller)).orderBy('id').limit(SHOWN).execute() : [];
   }
-  const tasks = await dueToday.orderBy('dueAt').limit(SHOWN).execute();
+
+  const otherTasks = dueToday.where(sql`(tasks.kind = 'manual' or not ${isAny('tasks.leadId', shownIds())})`);
+  const tasks = counts.tasksDue > 0 ? await otherTasks.orderBy('dueAt').limit(SHOWN).execute() : [];
   return { counts, countLimit: COUNT_LIMIT, leads, tasks };
 }

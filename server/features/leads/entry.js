@@ -1,14 +1,19 @@
-import { canMove } from '../../../domain/lifecycle.js';
+import { canMove, isOpen } from '../../../domain/lifecycle.js';
 import { toE164 } from '../../../domain/phone.js';
 import { PHONE_HINT } from '../../../domain/schemas/leads.js';
 import { distinct } from '../../platform/collections.js';
-import { findRow } from '../../platform/database/rows.js';
+import { findRow, insertRow } from '../../platform/database/rows.js';
+import { lockName } from '../../platform/database/transaction.js';
 import { conflict, forbidden, invalid } from '../../platform/errors.js';
 import { canSee } from '../accounts/scope.js';
+import { toResponsible } from '../notices/audiences.js';
+import { notify } from '../notices/notify.js';
 import { holdActiveUser } from './assigning.js';
 import { indexContacts } from './contact-index.js';
 import { changeLeads } from './lead-batch.js';
-import { POOL } from './lead-rows.js';
+import { phonesOf, placeOf } from './lead-rows.js';
+import { addPhones, appendNotes, fillBlanks } from './merging.js';
+import { KEPT, onceHeld } from './queued.js';
 import { createLead } from './receiving.js';
 
 /** The typed numbers as `{ phone, otherPhones }` in E.164. */
@@ -34,28 +39,58 @@ export async function duplicateOf({ tx, actor }, existing) {
   });
 }
 
+export function requireSource({ rules }, sourceId) {
+  if (!rules.sources.has(sourceId)) throw invalid({ sourceId: 'No such source' });
+}
+
 function storeForEntry({ actor, rules }, storeId) {
   if (actor.role !== 'admin' && storeId && storeId !== actor.storeId) throw forbidden();
   if (storeId && !rules.stores.has(storeId)) throw invalid({ storeId: 'No such store' });
   return storeId ?? actor.storeId;
 }
 
-/** A lead typed in by staff. Entering the same `id` again gives the first lead, so a double tap makes one. */
-export function enterLead(tx, caller, { queued: _queued, ...entry }) {
-  return changeLeads(tx, caller, async (batch) => {
-    const [entered] = await batch.lock(entry.id ? [entry.id] : []);
-    if (entered) return entered;
+/** Nobody is there to be offered the existing lead, so it takes what was typed, and the entry's id leads to it. */
+async function foldInto(batch, existing, entry, index) {
+  fillBlanks(existing, entry);
+  appendNotes(existing, entry.notes);
+  addPhones(existing, phonesOf(entry), index);
+  batch.note(existing, 'lead.entered_again', { name: entry.name, notes: entry.notes });
+  if (entry.id) await insertRow(batch.tx, 'leadAliases', { id: entry.id, leadId: existing.id });
+  if (!canSee(batch.actor, existing) || !isOpen(existing)) {
+    const data = { leadId: existing.id };
+    await notify(batch.tx, [{ to: toResponsible(existing), type: 'lead.entered_again', data }]);
+  }
+  return KEPT;
+}
 
-    if (!batch.rules.sources.has(entry.sourceId)) throw invalid({ sourceId: 'No such source' });
+/** The answer to an entry whose id the server knows already. */
+async function repeatOf(batch, lead, { id, queued }) {
+  const isTheirs = canSee(batch.actor, lead);
+  if (isTheirs && (lead.id === id || !queued)) return lead;
+  if (queued && (isTheirs || (await onceHeld(batch, lead)))) return KEPT;
+  throw forbidden();
+}
+
+/**
+ * A lead typed in by staff, or `KEPT` where a queued one proves a duplicate.
+ * Entering the same `id` again changes nothing, so a double tap or a lost reply makes one lead.
+ */
+export function enterLead(tx, caller, { queued, ...entry }) {
+  return changeLeads(tx, caller, async (batch) => {
+    if (entry.id) await lockName(tx, `lead-entry ${entry.id}`);
+    const [entered] = await batch.lock(entry.id ? [entry.id] : []);
+    if (entered) return repeatOf(batch, entered, { id: entry.id, queued });
+
+    requireSource(batch, entry.sourceId);
     const storeId = storeForEntry(batch, entry.storeId);
-    const phones = readPhones(entry, batch.rules.settings.country);
-    const contacts = [phones.phone, ...phones.otherPhones];
-    const existing = (await indexContacts(batch, contacts, storeId ?? POOL)).holderIn(storeId ?? POOL, contacts);
-    if (existing && existing.id === entry.id) return existing;
+    const tags = distinct(entry.tags ?? batch.rules.findTags(entry.notes));
+    const fields = { ...entry, ...readPhones(entry, batch.rules.settings.country), tags, storeId };
+    const index = await indexContacts(batch, phonesOf(fields), placeOf(fields));
+    const existing = index.holderIn(placeOf(fields), phonesOf(fields));
+    if (existing && queued) return foldInto(batch, existing, fields, index);
     if (existing) throw await duplicateOf(batch, existing);
 
     const owner = caller.role === 'consultant' ? await holdActiveUser(tx, caller.id) : null;
-    const tags = distinct(entry.tags ?? batch.rules.findTags(entry.notes));
-    return createLead(batch, { ...entry, ...phones, tags, storeId, ownerId: owner?.id });
+    return createLead(batch, { ...fields, ownerId: owner?.id });
   });
 }

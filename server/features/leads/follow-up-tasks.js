@@ -50,6 +50,7 @@ export async function syncFollowUpTasks(tx, changes, now) {
           userId: ref('excluded.userId'),
           storeId: ref('excluded.storeId'),
           dueAt: ref('excluded.dueAt'),
+          announced: sql`tasks.announced and tasks.due_at = excluded.due_at`,
         })),
     )
     .execute();

@@ -1,10 +1,16 @@
+import { canMove, isOpen } from '../../../domain/lifecycle.js';
 import { pageOf } from '../../platform/database/paging.js';
 import { findRow, insertRow } from '../../platform/database/rows.js';
-import { forbidden } from '../../platform/errors.js';
+import { forbidden, found } from '../../platform/errors.js';
 import { newId } from '../../platform/ids.js';
-import { inScope } from '../accounts/scope.js';
+import { canSee, inScope, visible } from '../accounts/scope.js';
+import { TO_ADMINS } from '../notices/audiences.js';
+import { notify } from '../notices/notify.js';
 import { changeLeads } from './lead-batch.js';
 import { currentLeadId } from './lead-rows.js';
+import { capped, eventsOf, KEPT, onceHeld } from './queued.js';
+
+const FOLLOWED_UP_IN_TIME = 'followed_up_in_time';
 
 /** A follow-up, test drive or quote: the lead is being worked, and its interval starts again. Gives the move. */
 export function markContact(batch, lead, at = batch.now) {
@@ -19,31 +25,57 @@ export function markContact(batch, lead, at = batch.now) {
   return { ...move, ...(isFirst && { secondsToFirstContact: Math.round((contactAt - lead.arrivedAt) / 1000) }) };
 }
 
-/** Logs a follow-up by the batch's actor. A time from a phone is capped at the server's. */
-export async function addFollowUp(batch, lead, { id = newId(), type, note, at = batch.now, callDurationSec = null }) {
-  const { actor, now, tx } = batch;
-  const when = at < now ? at : now;
-  const contact = markContact(batch, lead, when);
-  batch.note(lead, 'lead.followed_up', { ...contact, followUpId: id, kind: type, note, callDurationSec }, { at: when });
-  const userId = actor.kind === 'user' ? actor.id : null;
-  return insertRow(tx, 'followUps', {
-    id,
-    leadId: lead.id,
-    userId,
-    storeId: lead.storeId,
-    type,
-    note,
-    at: when,
-    callDurationSec,
-  });
+/** Writes the record and its timeline entry, which count for `credit`'s store and owner. */
+function record(batch, lead, followUp, outcome, { storeId, ownerId }) {
+  const { id = newId(), type, note, at, callDurationSec = null } = followUp;
+  const data = { ...outcome, followUpId: id, kind: type, note, callDurationSec };
+  batch.note(lead, 'lead.followed_up', data, { at, storeId, ownerId });
+  const userId = batch.actor.kind === 'user' ? batch.actor.id : null;
+  return insertRow(batch.tx, 'followUps', { id, leadId: lead.id, userId, storeId, type, note, at, callDurationSec });
+}
+
+/** Logs a follow-up by the batch's actor. */
+export async function addFollowUp(batch, lead, followUp) {
+  const at = capped(batch, followUp.at);
+  return record(batch, lead, { ...followUp, at }, markContact(batch, lead, at), lead);
+}
+
+/** A recall may be undeserved if the store made contact before it, and only the news came late. */
+async function offerReturnIfInTime({ tx, actor }, lead, at) {
+  if (lead.storeId || !isOpen(lead) || lead.poolReason === FOLLOWED_UP_IN_TIME) return;
+  const recall = await eventsOf(tx, lead, ['lead.recalled']).orderBy('id', 'desc').executeTakeFirst();
+  if (recall?.storeId !== actor.storeId || at > recall.at) return;
+  lead.poolReason = FOLLOWED_UP_IN_TIME;
+  await notify(tx, [{ to: [TO_ADMINS], type: 'lead.followed_up_in_time', data: { leadId: lead.id } }]);
+}
+
+/** Keeps a queued follow-up on a lead that is no longer its author's to work, leaving status and deadline alone. */
+async function keepLateFollowUp(batch, lead, followUp) {
+  const at = capped(batch, followUp.at);
+  await record(
+    batch,
+    lead,
+    { ...followUp, at },
+    { late: true },
+    { storeId: batch.actor.storeId, ownerId: batch.actor.id },
+  );
+  await offerReturnIfInTime(batch, lead, at);
+  return KEPT;
 }
 
 /** Logging the same `id` again gives the first record, so a retry after a lost reply changes nothing. */
-export function logFollowUp(tx, caller, entry) {
+export function logFollowUp(tx, caller, { queued, ...entry }) {
   return changeLeads(tx, caller, async (batch) => {
+    const lead = found((await batch.lock([entry.leadId]))[0], 'lead');
+    const isTheirs = canSee(caller, lead);
     const logged = entry.id && (await findRow(tx, 'followUps', entry.id));
     if (logged && logged.userId !== caller.id) throw forbidden();
-    return logged || addFollowUp(batch, await batch.lockVisible(entry.leadId), entry);
+    if (logged) return queued && !isTheirs ? KEPT : logged;
+
+    const isOnClosedDuplicate = lead.id !== entry.leadId && !canMove(lead, 'followUp');
+    if (queued && (isTheirs ? isOnClosedDuplicate : await onceHeld(batch, lead)))
+      return keepLateFollowUp(batch, lead, entry);
+    return addFollowUp(batch, visible(caller, lead, 'lead'), entry);
   });
 }
 

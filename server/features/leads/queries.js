@@ -13,7 +13,7 @@ import { currentLeadId } from './lead-rows.js';
 const LISTED = [
   ...['id', 'storeId', 'ownerId', 'sourceId', 'name', 'phone', 'email', 'model', 'budget', 'region', 'tags'],
   ...['score', 'rating', 'status', 'statusSince', 'lostReason', 'poolReason', 'consent'],
-  ...['nextFollowUpAt', 'overdueSince', 'misses', 'createdAt', 'updatedAt'],
+  ...['nextFollowUpAt', 'overdueSince', 'untouchedAt', 'misses', 'createdAt', 'updatedAt'],
 ];
 const DETAILED = [
   ...['otherPhones', 'notes', 'campaign', 'scoreParts', 'enquiries', 'testDrives', 'openOrders'],
@@ -53,8 +53,9 @@ export const VIEWS = {
   inStores: () => sql`leads.next_follow_up_at is not null`,
   unassigned: () => sql`leads.next_follow_up_at is not null and leads.owner_id is null`,
   fresh: () => sql`leads.next_follow_up_at is not null and leads.owner_id is not null and leads.status <> 'following'`,
+  untouched: () => sql`leads.next_follow_up_at is not null and leads.untouched_at <= ${clock.now()}`,
   overdue: () =>
-    sql`coalesce(leads.overdue_since, leads.next_follow_up_at) <= ${clock.now()} and leads.next_follow_up_at is not null`,
+    sql`leads.next_follow_up_at is not null and (leads.overdue_since is not null or leads.next_follow_up_at <= ${clock.now()})`,
 };
 
 /** The leads that the caller may see, with the fields of a list row. */
@@ -64,7 +65,8 @@ export async function listLeads(db, caller, { q, tag, view, pool, limit, cursor,
   let leads = whereGiven(listedLeads(db, caller), exact);
   if (pool) leads = leads.where(isInPool);
   if (view) leads = leads.where(VIEWS[view]());
-  if (tag) leads = leads.where(sql`${tag} = any(tags)`);
+  // The first condition lets the planner use the index, which leaves out leads with no tags.
+  if (tag) leads = leads.where(sql`tags <> '{}' and tags @> array[${tag}::text]`);
   if (q) {
     const digits = /\d/.test(q) && phoneSearchDigits(q, (await loadNetwork(db)).settings.country);
     for (const part of digits ? [digits] : fold(q).split(' ')) leads = leads.where(containsText('search', part));

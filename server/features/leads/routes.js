@@ -12,12 +12,16 @@ import {
   reasonBody,
   text,
 } from '../../../domain/schemas/fields.js';
-import { followUpSchema, leadEntrySchema } from '../../../domain/schemas/leads.js';
+import { followUpSchema, leadEditSchema, leadEntrySchema } from '../../../domain/schemas/leads.js';
 import { RATINGS } from '../../../domain/scoring.js';
 import { assignMany, cleanseMany, dispatchMany, recallMany } from './bulk-actions.js';
+import { loseLead, reopenLeads } from './closing.js';
+import { editLead } from './editing.js';
 import { enterLead } from './entry.js';
 import { listFollowUps, logFollowUp } from './follow-ups.js';
+import { changeLeads } from './lead-batch.js';
 import { listLeads, readLead, VIEWS } from './queries.js';
+import { KEPT } from './queued.js';
 import { readTimeline } from './timeline.js';
 
 const leadFilters = z
@@ -43,6 +47,31 @@ const bulkAction = (name, access, summary, fields, action) => ({
   write: (tx, { caller, body }) => action(tx, caller, body),
 });
 
+/** A write that may come from the offline queue: it answers 200 `{ kept: true }`, or else what `present` gives. */
+const queueable =
+  (act, present = (_tx, _caller, record) => record) =>
+  async (tx, { caller, params, body }, reply) => {
+    const outcome = await act(tx, caller, body, params.id);
+    if (outcome !== KEPT) return present(tx, caller, outcome);
+    reply.code(200);
+    return KEPT;
+  };
+const inFull = (tx, caller, lead) => readLead(tx, caller, lead.id);
+
+const leadAction = (name, summary, body, act) => ({
+  method: 'POST',
+  url: `/leads/:id/${name}`,
+  access: STAFF,
+  summary,
+  params: idParams,
+  body,
+  async write(tx, request) {
+    const { caller, params } = request;
+    await changeLeads(tx, caller, async (batch) => act(batch, await batch.lockVisible(params.id), request.body));
+    return readLead(tx, caller, params.id);
+  },
+});
+
 export const routes = [
   {
     method: 'GET',
@@ -59,7 +88,7 @@ export const routes = [
     summary: 'Enter a lead',
     body: leadEntrySchema,
     status: 201,
-    write: async (tx, { caller, body }) => readLead(tx, caller, (await enterLead(tx, caller, body)).id),
+    write: queueable(enterLead, inFull),
   },
   {
     method: 'GET',
@@ -69,6 +98,17 @@ export const routes = [
     params: idParams,
     read: (db, { caller, params }) => readLead(db, caller, params.id),
   },
+  {
+    method: 'PATCH',
+    url: '/leads/:id',
+    access: STAFF,
+    summary: "Edit a lead's fields. In a conflict the newest edit wins, and both go on the timeline",
+    params: idParams,
+    body: leadEditSchema,
+    write: queueable(editLead, inFull),
+  },
+  leadAction('lose', 'Mark a lead lost', reasonBody, (batch, lead, { reason }) => loseLead(batch, lead, reason)),
+  leadAction('reopen', 'Reopen a closed lead', undefined, (batch, lead) => reopenLeads(batch, [lead], 'staff')),
   {
     method: 'GET',
     url: '/leads/:id/timeline',
@@ -103,6 +143,6 @@ export const routes = [
     summary: 'Log a follow-up, which sets the next deadline and task',
     body: followUpSchema,
     status: 201,
-    write: (tx, { caller, body }) => logFollowUp(tx, caller, body),
+    write: queueable(logFollowUp),
   },
 ];

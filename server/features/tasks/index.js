@@ -1,3 +1,4 @@
 import { routes } from './routes.js';
+import { announceDueTasks } from './tasks.js';
 
-export default { name: 'tasks', routes };
+export default { name: 'tasks', routes, jobs: [announceDueTasks] };
