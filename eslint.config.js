@@ -12,7 +12,7 @@ const FEATURE_STACK = [
   ['tasks', 'routing', 'calls', 'intake'],
   ['selling', 'library'],
   ['coupons'],
-  ['reports', 'home', 'upkeep'],
+  ['reports', 'home', 'checklist', 'upkeep'],
 ];
 
 const forbidImports = (files, regex, message) => ({

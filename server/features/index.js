@@ -1,6 +1,7 @@
 import accounts from './accounts/index.js';
 import approvals from './approvals/index.js';
 import calls from './calls/index.js';
+import checklist from './checklist/index.js';
 import coupons from './coupons/index.js';
 import files from './files/index.js';
 import home from './home/index.js';
@@ -37,5 +38,6 @@ export const features = [
   coupons,
   reports,
   home,
+  checklist,
   upkeep,
 ];

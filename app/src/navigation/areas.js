@@ -1,6 +1,7 @@
 import accounts from '../screens/Accounts';
 import approvals from '../screens/Approvals';
 import calls from '../screens/Calls';
+import checklist from '../screens/Checklist';
 import coupons from '../screens/Coupons';
 import home from '../screens/Home';
 import inbox from '../screens/Inbox';
@@ -26,6 +27,7 @@ import upkeep from '../screens/Upkeep';
  */
 export const AREAS = [
   home,
+  checklist,
   pool,
   leads,
   tasks,

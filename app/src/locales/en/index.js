@@ -1,6 +1,7 @@
 import accounts from './accounts.json';
 import approvals from './approvals.json';
 import calls from './calls.json';
+import checklist from './checklist.json';
 import common from './common.json';
 import coupons from './coupons.json';
 import home from './home.json';
@@ -22,6 +23,7 @@ export const ENGLISH = [
   accounts,
   approvals,
   calls,
+  checklist,
   common,
   coupons,
   home,

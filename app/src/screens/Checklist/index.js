@@ -1,0 +1,3 @@
+import { ChecklistPanel } from './ChecklistPanel';
+
+export default { screens: {}, homePanels: [ChecklistPanel] };
