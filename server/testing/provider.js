@@ -39,7 +39,7 @@ export async function openProvider(world) {
       const path = new URL(callbackUrl).pathname;
       const body = JSON.stringify({ callId, ...fields });
       const headers = { 'content-type': 'application/json', ...sign(secrets.get(path), callId, body) };
-      return world.nobody.send('POST', path, body, headers);
+      return world.as().send('POST', path, body, headers);
     },
   };
   return provider;
