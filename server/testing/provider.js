@@ -4,8 +4,15 @@ import { json } from 'node:stream/consumers';
 import { signedHeaders } from '../platform/signatures.js';
 
 export const PACKAGE_TERMS = {
-  ...{ kind: 'robot', storeId: null, paidBy: 'manufacturer', numbers: 2, minutes: 1000, seats: 5, sms: 100 },
-  ...{ validFrom: '2020-01-01', validTo: '2099-01-01' },
+  kind: 'robot',
+  storeId: null,
+  paidBy: 'manufacturer',
+  numbers: 2,
+  minutes: 1000,
+  seats: 5,
+  sms: 100,
+  validFrom: '2020-01-01',
+  validTo: '2099-01-01',
 };
 
 /**

@@ -31,8 +31,17 @@ export async function insertCalls(tx, wanted) {
   if (wanted.length === 0) return;
   const requestedAt = clock.now();
   const calls = wanted.map(({ leadId, storeId, sourceId, score, purpose, dueAt, reason, earlierFailures = 0 }) => ({
-    ...{ id: newId(), leadId, storeId, sourceId, score, purpose },
-    ...{ state: 'waiting', dueAt, reason, earlierFailures, requestedAt },
+    id: newId(),
+    leadId,
+    storeId,
+    sourceId,
+    score,
+    purpose,
+    state: 'waiting',
+    dueAt,
+    reason,
+    earlierFailures,
+    requestedAt,
   }));
   await insertQuery(tx, 'robotCalls', calls)
     .onConflict((conflict) => conflict.column('leadId').where(isPending).doNothing())

@@ -41,8 +41,12 @@ async function openCall(tx, config, caller, leadId) {
   await refuseSecondTap(tx, caller, lead);
 
   const call = await insertRow(tx, 'phoneCalls', {
-    ...{ id: newId(), leadId: lead.id, userId: caller.id, storeId: lead.storeId },
-    ...{ packageId, requestedAt: clock.now() },
+    id: newId(),
+    leadId: lead.id,
+    userId: caller.id,
+    storeId: lead.storeId,
+    packageId,
+    requestedAt: clock.now(),
   });
   const fields = { phone: lead.phone, name: lead.name, workNumber: seat.number, staffPhone: seat.staffPhone };
   const request = providerRequest(config, await findRow(tx, 'packages', packageId), 'phone.call', call.id, fields);

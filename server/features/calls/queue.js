@@ -77,13 +77,24 @@ export async function followScores(tx, events) {
 }
 
 const STARTS_A_WAIT = new Set([
-  ...['lead.cleansing_started', 'lead.reopened', 'lead.recalled', 'lead.enquired'],
-  ...['lead.cleansed', 'lead.calls_allowed'],
+  'lead.cleansing_started',
+  'lead.reopened',
+  'lead.recalled',
+  'lead.enquired',
+  'lead.cleansed',
+  'lead.calls_allowed',
 ]);
 export const LEAD_CHANGES = [
   ...STARTS_A_WAIT,
-  ...['lead.followed_up', 'lead.dispatched', 'lead.returned', 'lead.lost', 'lead.converted'],
-  ...['test_drive.booked', 'test_drive.started', 'quote.created', 'lead.edited'],
+  'lead.followed_up',
+  'lead.dispatched',
+  'lead.returned',
+  'lead.lost',
+  'lead.converted',
+  'test_drive.booked',
+  'test_drive.started',
+  'quote.created',
+  'lead.edited',
 ];
 
 /** Keeps each lead's calls in step with it. A change that is not heard of here is caught before the call goes out. */

@@ -20,7 +20,13 @@ const loadOffers = cachedConfiguration(async (db) => {
   const { timeZoneOf } = await loadNetwork(db);
   const rows = await db.selectFrom('packages').selectAll().orderBy('validTo').orderBy('id').execute();
   const termsOf = ({ id, storeId, seats, numbers, active, validFrom, validTo }) => ({
-    ...{ id, storeId, seats, numbers, active, validFrom, validTo },
+    id,
+    storeId,
+    seats,
+    numbers,
+    active,
+    validFrom,
+    validTo,
     timeZone: timeZoneOf(storeId),
   });
   return Object.fromEntries(

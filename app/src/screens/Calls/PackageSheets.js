@@ -19,8 +19,16 @@ import { useToast } from '../../redux/toast';
 import { useFormat } from '../../utils/useFormat';
 
 const newPackage = (today) => ({
-  ...{ kind: 'robot', storeId: null, paidBy: 'manufacturer', numbers: 1, minutes: null, seats: null, sms: 0 },
-  ...{ validFrom: today, validTo: shiftDay(today, 364), providerUrl: '' },
+  kind: 'robot',
+  storeId: null,
+  paidBy: 'manufacturer',
+  numbers: 1,
+  minutes: null,
+  seats: null,
+  sms: 0,
+  validFrom: today,
+  validTo: shiftDay(today, 364),
+  providerUrl: '',
 });
 
 /** Adds a package, or with `bought` changes it. `onSaved` gets the server's reply. */
