@@ -44,7 +44,7 @@ test('an admin goes from the funnel to one store, its rows, a file and a lead', 
   await person.sees('Came in');
 });
 
-test('a manager picks dates, and a tap on the chart opens that day', async () => {
+test('a manager picks dates and opens one day from the chart', async () => {
   const person = await openAs(store.manager, { path: 'reports/follow-ups?measure=firstContacts' });
   await person.sees('By consultant');
   await person.sees('Average 3 days');
@@ -57,6 +57,9 @@ test('a manager picks dates, and a tap on the chart opens that day', async () =>
   await person.sees('Other dates');
   await person.page.waitForLoadState('networkidle');
   await person.page.getByLabel('Leads received by day').click({ position: { x: 45, y: 80 } });
+  await person.control(/^\w+ \d+: 1$/).waitFor();
+  await person.screenshot('report-day');
+  await person.tap(/^\w+ \d+: 1$/);
   await person.sees('1 row');
   await person.sees('Maya Patel');
 });

@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { tones } from '../constants/theme';
+import { tones, TOUCH_TARGET } from '../constants/theme';
 import { useFormat } from '../utils/useFormat';
+import { Button } from './Button';
 import { Text } from './Text';
 
 const HEIGHT = 170;
@@ -23,11 +24,13 @@ function pointsOf(series, valueKey) {
 
 /**
  * A line with a fading fill. `series` has one `{ day, [valueKey] }` for each day, in order, and `label` is what a
- * screen reader says. A tap on a point gives `onSelect({ from, to })` its days. The library loads on first use.
+ * screen reader says. A touch marks a point and shows its value below, where a tap gives `onSelect({ from, to })`
+ * its days: the touch itself may be the start of a scroll. The library loads on first use.
  */
 export function TrendChart({ series, valueKey = 'count', tone = 'blue', label, formatValue, onSelect }) {
   const { t, i18n } = useTranslation();
   const format = useFormat();
+  const [markedDay, setMarkedDay] = useState(null);
   const [width, setWidth] = useState(0);
   const [{ TrendLine, failure }, setLibrary] = useState({});
   useEffect(() => {
@@ -37,6 +40,16 @@ export function TrendChart({ series, valueKey = 'count', tone = 'blue', label, f
   const points = pointsOf(series, valueKey);
   const shortDay = (day) =>
     new Date(day).toLocaleDateString(i18n.language, { day: 'numeric', month: 'short', timeZone: 'UTC' });
+  const write = formatValue ?? format.number;
+  const marked = points.find(({ x }) => x === markedDay);
+  const reading =
+    marked &&
+    t(marked.x === marked.to ? 'chart.day' : 'chart.days', {
+      from: shortDay(marked.x),
+      to: shortDay(marked.to),
+      value: write(marked.value),
+    });
+
   return (
     <View>
       <View style={styles.frame} onLayout={({ nativeEvent: { layout } }) => layout.width && setWidth(layout.width)}>
@@ -53,18 +66,31 @@ export function TrendChart({ series, valueKey = 'count', tone = 'blue', label, f
             height={HEIGHT}
             label={label}
             formatX={shortDay}
-            formatY={formatValue ?? format.number}
-            onSelect={onSelect && ((index) => onSelect({ from: points[index].x, to: points[index].to }))}
+            formatY={write}
+            markedIndex={marked && points.indexOf(marked)}
+            onMark={(index) => setMarkedDay(points[index].x)}
           />
         )}
       </View>
-      {series.length > DAILY_UP_TO && (
-        <Text variant="caption" center>
-          {t('chart.weekly')}
-        </Text>
-      )}
+      <View style={styles.reading}>
+        {marked && onSelect ? (
+          <Button
+            kind="link"
+            icon="list-outline"
+            title={reading}
+            onPress={() => onSelect({ from: marked.x, to: marked.to })}
+          />
+        ) : (
+          <Text variant={marked ? 'strong' : 'caption'} center>
+            {reading ?? t(series.length > DAILY_UP_TO ? 'chart.weeklyHint' : 'chart.dailyHint')}
+          </Text>
+        )}
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ frame: { height: HEIGHT, justifyContent: 'center', overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  frame: { height: HEIGHT, justifyContent: 'center', overflow: 'hidden' },
+  reading: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+});

@@ -15,7 +15,7 @@ const THEME = {
 };
 
 /** The part of `TrendChart` that needs the chart library. */
-export function TrendLine({ points, color, width, height, label, formatX, formatY, onSelect }) {
+export function TrendLine({ points, color, width, height, label, formatX, formatY, markedIndex, onMark }) {
   // Gradients are found by id across the whole page, hidden screens included.
   const id = useId().replace(/\W/g, '');
   const highest = Math.max(GRID_STEPS, ...points.map(({ value }) => value));
@@ -39,9 +39,9 @@ export function TrendLine({ points, color, width, height, label, formatX, format
       yDomain={{ min: 0, max: highest, nice: true }}
       formatXLabel={formatX}
       formatYLabel={(value) => (Number.isInteger(value) ? formatY(value) : '')}
-      interaction={
-        onSelect ? { mode: 'tap', selectionPersistence: 'none', onSelect: ({ index }) => onSelect(index) } : 'none'
-      }
+      selectedIndex={markedIndex}
+      crosshair
+      interaction={{ mode: 'tap', deselectOnOutsidePress: false, onSelect: ({ index }) => onMark(index) }}
       accessibilityLabel={label}
     />
   );

@@ -1,12 +1,17 @@
 import { sql } from 'kysely';
 
 const data = (key) => sql`events.data ->> ${sql.lit(key)}`;
-const storeOnly = (key) => sql`events.data -> 'storeOnly' ->> ${sql.lit(key)}`;
 const isType = (type) => sql`events.type = ${sql.lit(type)}`;
 
+// Read from the records, since erasing a customer empties their events of such details.
+const ofOrder = (column) => sql`(select ${sql.ref(column)} from orders where orders.id = (${data('orderId')})::uuid)`;
+const ofDrive = (value) =>
+  sql`(select ${value} from test_drives where test_drives.id = (${data('testDriveId')})::uuid)`;
+const driveScore = ofDrive(sql`(select avg(answer) from unnest(satisfaction) as answer)`);
 const leadSource = sql`(select source_id::text from leads where leads.id = events.lead_id)`;
+
 const isVisit = sql`${isType('lead.followed_up')} and ${data('kind')} = 'visit'`;
-const isWalkIn = sql`${isType('lead.created')} and events.store_id is not null and exists (
+const isWalkIn = sql`${isType('lead.created')} and events.store_id is not null and ${data('submitted')} is null and exists (
   select from sources where sources.id = (${data('sourceId')})::uuid and sources.channel = 'offline')`;
 
 /**
@@ -32,15 +37,15 @@ const FACTS = {
     when: sql`${isType('lead.lost')} or (${isType('lead.cleansed')} and ${data('to')} = 'lost')`,
     kind: leadSource,
   },
-  testDrive: { when: isType('test_drive.started'), kind: storeOnly('kind') },
+  testDrive: { when: isType('test_drive.started'), kind: ofDrive(sql.ref('kind')) },
   rating: {
     when: isType('test_drive.rated'),
-    kind: sql`round((${storeOnly('score')})::numeric)`,
-    amount: storeOnly('score'),
+    kind: sql`round(${driveScore})`,
+    amount: driveScore,
   },
-  order: { when: isType('order.created'), kind: storeOnly('model'), amount: storeOnly('total') },
-  cancellation: { when: isType('order.cancelled'), kind: storeOnly('model'), amount: storeOnly('total') },
-  delivery: { when: isType('order.delivered'), kind: storeOnly('model'), amount: storeOnly('total') },
+  order: { when: isType('order.created'), kind: ofOrder('model'), amount: ofOrder('total') },
+  cancellation: { when: isType('order.cancelled'), kind: ofOrder('model'), amount: ofOrder('total') },
+  delivery: { when: isType('order.delivered'), kind: ofOrder('model'), amount: ofOrder('total') },
 };
 
 /** The facts of the row of `events` in hand, as a lateral subquery of `(fact, kind, amount)`. */
