@@ -59,3 +59,5 @@ export const IMPORT_FIELDS = [
 
 /** The column index of each field. */
 export const mappingSchema = z.partialRecord(oneOf(IMPORT_FIELDS), wholeNumber(0, 1000));
+
+export const hasContactColumn = (mapping) => ['phone', 'otherPhones', 'email'].some((field) => field in mapping);

@@ -103,6 +103,7 @@ create table webhook_deliveries (
   status text not null,
   store_id uuid,
   state text check (state in ('pending', 'delivered', 'failed')),
+  is_sending boolean not null default false,
   due_at timestamptz,
   give_up_at timestamptz,
   attempt_count integer not null default 0,
@@ -111,6 +112,7 @@ create table webhook_deliveries (
 create index webhook_deliveries_in_feed on webhook_deliveries (integration_id, position, id);
 create index webhook_deliveries_by_state on webhook_deliveries (integration_id, state, id) where state is not null;
 create index webhook_deliveries_due on webhook_deliveries (integration_id, due_at, id) where state = 'pending';
+create index webhook_deliveries_sending on webhook_deliveries (integration_id) where is_sending;
 create index webhook_deliveries_by_lead on webhook_deliveries (lead_id, integration_id, id) where state = 'pending';
 
 create table feed_heads (integration_id uuid primary key, position bigint not null);

@@ -112,7 +112,8 @@ export const adminRoutes = [
           importId: id,
           sourceId: id,
           leadId: id,
-          externalId: text(200),
+          q: text(200),
+          from: day,
           outcome: oneOf([...OUTCOMES, 'test']),
         })
         .partial().shape,

@@ -7,7 +7,7 @@ import { acceptDocuments, intakeRoutes } from './intake-routes.js';
 import { authenticateIntegration } from './integrations.js';
 import { FOLLOWED_EVENTS, followLeads } from './lead-events.js';
 import { pollMailboxes } from './mailboxes.js';
-import { deliverWebhooks } from './outgoing/webhooks.js';
+import { webhookJobs } from './outgoing/webhooks.js';
 
 export default {
   name: 'intake',
@@ -17,7 +17,7 @@ export default {
     acceptDocuments(scope, context);
     await acceptUploads(scope);
   },
-  jobs: [workOnImports, pollMailboxes, deliverWebhooks, forgetOldIntake],
+  jobs: [workOnImports, pollMailboxes, ...webhookJobs, forgetOldIntake],
   subscriptions: [
     [FOLLOWED_EVENTS, followLeads],
     [['lead.erased'], forgetErasedCustomers],

@@ -10,7 +10,7 @@ import { found, invalid } from '../../platform/errors.js';
 import { recordChange } from '../../platform/http/editable-table.js';
 import { digest, newId, newSecret } from '../../platform/ids.js';
 import { newSigningSecret } from '../../platform/signatures.js';
-import { onePer, shareRuns } from './sharing.js';
+import { onePer, shareRuns } from '../../platform/shared-runs.js';
 
 const SHOWN = [
   'id',

@@ -6,7 +6,7 @@ import { ANNOUNCED_EVENTS, announceEvents } from './outgoing/outbox.js';
 export const STAGES = { valid: 1, dispatched: 2, converted: 3 };
 export const FOLLOWED_EVENTS = ['lead.merged', 'lead.sale_cancelled', ...ANNOUNCED_EVENTS];
 
-const followMerges = followMergedLeads('submissions');
+const moveSubmissions = followMergedLeads('submissions');
 
 function stageOf({ type, data }) {
   if (type === 'lead.converted') return STAGES.converted;
@@ -38,20 +38,36 @@ async function advanceStages(tx, events) {
     .execute();
 }
 
-/** One subscriber, because the senders of an absorbed lead must follow its survivor before they are told anything. */
-export async function followLeads(tx, events) {
-  const merges = events.filter(({ type }) => type === 'lead.merged');
-  if (merges.length > 0) {
-    await followMerges(tx, merges);
-    await sql`
-      update webhook_deliveries set lead_id = merges.survivor
-      from unnest(${merges.map(({ data }) => data.absorbedId)}::uuid[], ${merges.map(({ leadId }) => leadId)}::uuid[])
-        as merges (absorbed, survivor)
-      where lead_id = merges.absorbed and state = 'pending'`.execute(tx);
-  }
+async function followMerges(tx, merges) {
+  await moveSubmissions(tx, merges);
+  await sql`
+    update webhook_deliveries set lead_id = merges.survivor
+    from unnest(${merges.map(({ data }) => data.absorbedId)}::uuid[], ${merges.map(({ leadId }) => leadId)}::uuid[])
+      as merges (absorbed, survivor)
+    where lead_id = merges.absorbed and state = 'pending'`.execute(tx);
+}
+
+async function passOn(tx, events) {
   await advanceStages(tx, events);
   await announceEvents(
     tx,
     events.filter(({ type }) => ANNOUNCED_EVENTS.includes(type)),
+  );
+}
+
+/** One subscriber, to keep the order: an absorbed lead's senders hear its last events, then those of its survivor. */
+export async function followLeads(tx, events) {
+  const merges = events.filter(({ type }) => type === 'lead.merged');
+  const absorbed = new Set(merges.map(({ data }) => data.absorbedId));
+  if (merges.length > 0) {
+    await passOn(
+      tx,
+      events.filter(({ leadId }) => absorbed.has(leadId)),
+    );
+    await followMerges(tx, merges);
+  }
+  await passOn(
+    tx,
+    events.filter(({ leadId }) => !absorbed.has(leadId)),
   );
 }

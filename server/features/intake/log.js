@@ -4,11 +4,12 @@ import { OUTCOMES } from '../../../domain/schemas/intake.js';
 import { clock } from '../../platform/clock.js';
 import { indexBy } from '../../platform/collections.js';
 import { mapPage, pageOf } from '../../platform/database/paging.js';
-import { findRow, lockRow, updateRow, whereGiven } from '../../platform/database/rows.js';
+import { findRow, isAny, lockRow, updateRow, whereGiven } from '../../platform/database/rows.js';
 import { conflict, found, invalid, Refusal } from '../../platform/errors.js';
 import { loadRulebook } from '../rules/rulebook.js';
 import { allIntegrations } from './integrations.js';
 import { STAGES } from './lead-events.js';
+import { submissionIdsMatching } from './log-search.js';
 import { submitLeads } from './submissions.js';
 
 const ACCOUNT_DAYS = 30;
@@ -52,8 +53,12 @@ function present({ fields, ...entry }) {
   return { ...entry, fields: Object.fromEntries(Object.entries(parseFields(fields)).filter(isPlain)) };
 }
 
-export async function listSubmissions(db, { limit, cursor, ...filters }) {
-  return mapPage(await pageOf(whereGiven(entries(db), filters), { limit, cursor }, { by: ['id'] }), present);
+export async function listSubmissions(db, { limit, cursor, q, from, ...filters }) {
+  const { timeZone, country } = (await loadRulebook(db)).settings;
+  let query = whereGiven(entries(db), filters);
+  if (from) query = query.where('receivedAt', '>=', instantAt(from, '00:00', timeZone));
+  if (q) query = query.where(isAny('id', await submissionIdsMatching(db, q, country)));
+  return mapPage(await pageOf(query, { limit, cursor }, { by: ['id'] }), present);
 }
 
 export async function readSubmission(db, id) {

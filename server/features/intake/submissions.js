@@ -6,7 +6,7 @@ import { receiveEnquiries } from '../leads/receiving.js';
 import { readEnquiry } from './formats/enquiry.js';
 import { announceCreated } from './outgoing/outbox.js';
 import { findRepeats } from './repeats.js';
-import { onePer, shareRuns } from './sharing.js';
+import { onePer, shareRuns } from '../../platform/shared-runs.js';
 import { forLog } from './storable.js';
 
 const TEST_LEAD = 'A test lead, which creates nothing';

@@ -7,8 +7,8 @@ import { indexContacts } from './contact-index.js';
 import { contactsOf, leadIdsHolding, lockWhere, phonesOf, POOL } from './lead-rows.js';
 import { addPhones, fillBlanks } from './merging.js';
 
-/** Creates a lead in a store, or in the pool, where cleansing starts at once. */
-export function createLead(batch, fields) {
+/** Creates a lead in a store, or in the pool, where cleansing starts at once. `how` goes on the timeline. */
+export function createLead(batch, fields, how = {}) {
   const { sources, stores } = batch.rules;
   const region = fields.region ?? sources.get(fields.sourceId).region ?? stores.get(fields.storeId)?.region;
   const name = fields.name ?? fields.phone ?? fields.email;
@@ -19,6 +19,7 @@ export function createLead(batch, fields) {
     score: lead.score,
     rating: lead.rating,
     to: lead.status,
+    ...how,
   });
   return lead;
 }
@@ -93,7 +94,9 @@ export async function receiveEnquiries(batch, enquiries, { storeId: givenStoreId
     const matches = [...byPhone, ...sharingEmail.filter((lead) => !lead.phone || !enquiry.phone)].filter(isInReach);
 
     const isKnown = matches.length > 0;
-    const lead = isKnown ? leadToJoin(batch, matches, index, storeId) : createLead(batch, { ...enquiry, storeId });
+    const lead = isKnown
+      ? leadToJoin(batch, matches, index, storeId)
+      : createLead(batch, { ...enquiry, storeId }, { submitted: true });
     if (isKnown) await joinLead(batch, lead, enquiry, index);
     else index.add(lead);
     if (lead.email && lead.email === enquiry.email) byEmail.set(lead.email, distinct([...sharingEmail, lead]));

@@ -45,8 +45,6 @@ export const TEMPLATE_HEADINGS = [
   'External ID',
 ];
 
-export const hasContactColumn = (mapping) => ['phone', 'otherPhones', 'email'].some((field) => field in mapping);
-
 const META_TEST_ANSWER = '<test lead:';
 
 export function submissionOf(row, mapping) {

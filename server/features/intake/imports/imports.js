@@ -1,19 +1,20 @@
 import { sql } from 'kysely';
+import { hasContactColumn } from '../../../../domain/schemas/intake.js';
 import { clock } from '../../../platform/clock.js';
 import { idsOf } from '../../../platform/collections.js';
-import { pageOf } from '../../../platform/database/paging.js';
+import { everyRow } from '../../../platform/database/every-row.js';
+import { mapPage, pageOf } from '../../../platform/database/paging.js';
 import { findRow, insertRow, isAny, lockRow, updateRow } from '../../../platform/database/rows.js';
 import { conflict, invalid } from '../../../platform/errors.js';
 import { newId } from '../../../platform/ids.js';
 import { wakeJob } from '../../../platform/scheduler.js';
 import { inScope, visible } from '../../accounts/scope.js';
 import { storable } from '../storable.js';
-import { hasContactColumn } from './columns.js';
 
 export const IMPORT_JOB = 'work-on-imports';
 const CHUNK_ROWS = 1000;
 const SHOWN_LENGTH = 100;
-const EXPORT_PAGE = 1000;
+const IN_FILE_ORDER = { by: ['id'], direction: 'asc' };
 const NO_CONTACT_COLUMN = 'No column is headed Phone or Email';
 
 const shown = (text) => storable(text.slice(0, SHOWN_LENGTH));
@@ -98,7 +99,7 @@ export function listImports(db, caller, page) {
   return pageOf(inScope(imports, caller, { store: 'storeId' }), page, { by: ['id'] });
 }
 
-export const refusedRows = (db, importId) =>
+const refusedRows = (db, importId) =>
   db
     .selectFrom('submissions')
     .select(['id', 'rowNumber', 'reason'])
@@ -108,18 +109,12 @@ export const refusedRows = (db, importId) =>
 /** The log cuts a very long row short, and then its cells can no longer be told apart. */
 const cellsOf = (original) => (original?.endsWith('"]') ? JSON.parse(original) : []);
 
-async function* eachRefusedRow(db, importId) {
-  let cursor;
-  do {
-    const page = await pageOf(
-      refusedRows(db, importId).select('original'),
-      { limit: EXPORT_PAGE, cursor },
-      { by: ['id'], direction: 'asc' },
-    );
-    yield* page.items.map(({ original, ...row }) => ({ ...row, cells: cellsOf(original) }));
-    cursor = page.nextCursor;
-  } while (cursor);
+async function readRefusedCells(db, importId, page) {
+  const rows = await pageOf(refusedRows(db, importId).select('original'), page, IN_FILE_ORDER);
+  return mapPage(rows, ({ original, ...row }) => ({ ...row, cells: cellsOf(original) }));
 }
+
+export const listRefusedRows = (db, importId, page) => pageOf(refusedRows(db, importId), page, IN_FILE_ORDER);
 
 /** The refused rows under the file's own headings, so that they can be put right and imported again. */
 export const refusedRowsSheet = (db, { id, headings }) => ({
@@ -129,5 +124,5 @@ export const refusedRowsSheet = (db, { id, headings }) => ({
     { heading: 'Row in the file', key: 'rowNumber' },
     { heading: 'Why it was refused', key: 'reason' },
   ],
-  rows: eachRefusedRow(db, id),
+  rows: everyRow((page) => readRefusedCells(db, id, page)),
 });

@@ -1,9 +1,10 @@
 import { canMove, isOpen } from '../../../../domain/lifecycle.js';
+import { isCalledUnasked } from '../../../../domain/robot.js';
 import { clock } from '../../../platform/clock.js';
 import { groupBy, pick } from '../../../platform/collections.js';
 import { isAny } from '../../../platform/database/rows.js';
 import { contactsOf, phonesOf } from '../../leads/lead-rows.js';
-import { usablePackages } from '../../packages/packages.js';
+import { packagesInService } from '../../packages/in-service.js';
 import { loadRulebook } from '../../rules/rulebook.js';
 import { readEnquiry } from '../formats/enquiry.js';
 import { findRepeats } from '../repeats.js';
@@ -46,8 +47,8 @@ async function matchesOf(db, storeId, enquiries) {
 
 /** Gives the test of whether the robot would call an enquiry's lead by itself. */
 async function robotWouldCall(db, { sourceId, storeId }, rules, enquiries) {
-  const { autoCall, channel } = rules.sources.get(sourceId);
-  if (!(autoCall ?? channel === 'online') || !(await usablePackages(db, 'robot')).has(storeId)) return () => false;
+  if (!isCalledUnasked(rules.sources.get(sourceId)) || !(await packagesInService(db, 'robot')).has(storeId))
+    return () => false;
   const listed = await db
     .selectFrom('doNotCall')
     .select('phone')

@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { MANAGEMENT } from '../../../../domain/roles.js';
 import { flag, id, idParams, oneOf, pageQuery } from '../../../../domain/schemas/fields.js';
 import { mappingSchema } from '../../../../domain/schemas/intake.js';
-import { pageOf } from '../../../platform/database/paging.js';
 import { parseOrRefuse } from '../../../platform/errors.js';
 import { digest } from '../../../platform/ids.js';
 import { readTable } from '../../../platform/spreadsheets/read.js';
@@ -14,8 +13,8 @@ import {
   addImport,
   cancelImport,
   listImports,
+  listRefusedRows,
   readImport,
-  refusedRows,
   refusedRowsSheet,
   remapImport,
   startImport,
@@ -86,7 +85,7 @@ export const importRoutes = [
     async read(db, { caller, params, query }, reply) {
       const fileImport = await readImport(db, caller, params.id);
       if (query.format) return sendSpreadsheet(reply, { format: query.format, ...refusedRowsSheet(db, fileImport) });
-      return pageOf(refusedRows(db, fileImport.id), query, { by: ['id'], direction: 'asc' });
+      return listRefusedRows(db, fileImport.id, query);
     },
   },
 ].map((route) => ({ ...route, access: MANAGEMENT }));
