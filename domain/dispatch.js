@@ -29,6 +29,11 @@ export function createDispatcher(orderedRules, storesById) {
   };
 }
 
+/** The pool reason of a lead whose recall came before the news that its store had made contact. */
+export const FOLLOWED_UP_IN_TIME = 'followed_up_in_time';
+
+export const isOfferedReturn = ({ poolReason }) => ['recalled_from_store', FOLLOWED_UP_IN_TIME].includes(poolReason);
+
 /** Why a lead stays in the pool. A full store comes first, because that clears by itself. */
 export function unmatchedReason(passedOver) {
   const reasons = passedOver.map(({ reason }) => reason);

@@ -17,15 +17,19 @@ export function cancelSale(batch, lead) {
   batch.note(lead, 'lead.sale_cancelled', batch.move(lead, 'cancelSale'));
 }
 
-/** Reopens closed leads where they are. An owner who has left the store gives the lead up. */
-export async function reopenLeads(batch, leads, why) {
+/** Closed leads stay with an owner who leaves. One that opens again goes to its store's Unassigned queue. */
+export async function releaseFromLeavers(batch, leads) {
   const ownerIds = distinct(leads.flatMap(({ ownerId }) => ownerId ?? []));
   const owners = indexBy(ownerIds.length > 0 ? await holdActiveUsers(batch.tx, ownerIds) : []);
+  for (const lead of leads) if (owners.get(lead.ownerId)?.storeId !== lead.storeId) lead.ownerId = null;
+}
 
+/** Reopens closed leads where they are. */
+export async function reopenLeads(batch, leads, why) {
+  await releaseFromLeavers(batch, leads);
   for (const lead of leads) {
     const move = batch.move(lead, 'reopen');
     Object.assign(lead, { lostReason: null, unreachableCount: 0, recalledFrom: [] });
-    if (owners.get(lead.ownerId)?.storeId !== lead.storeId) lead.ownerId = null;
     batch.note(lead, 'lead.reopened', { ...move, why });
   }
 }

@@ -1,6 +1,6 @@
 import { after, endOfLocalDay, MINUTE, startOfLocalDay } from '../../../domain/calendar.js';
 import { afterOpenTime } from '../../../domain/deadlines.js';
-import { unmatchedReason } from '../../../domain/dispatch.js';
+import { FOLLOWED_UP_IN_TIME, unmatchedReason } from '../../../domain/dispatch.js';
 import { canMove } from '../../../domain/lifecycle.js';
 import { clock } from '../../platform/clock.js';
 import { lockName } from '../../platform/database/transaction.js';
@@ -75,7 +75,7 @@ async function findStoreWithRoom(batch, lead, sentToday) {
 }
 
 function keepInPool(batch, lead, passedOver) {
-  const reason = unmatchedReason(passedOver);
+  const reason = lead.poolReason === FOLLOWED_UP_IN_TIME ? lead.poolReason : unmatchedReason(passedOver);
   // A rule that is being saved at this very moment cannot see a lead that is only now becoming valid.
   const secondLook = lead.poolReason ? [] : [after(batch.now, MINUTE)];
   if (reason !== lead.poolReason) batch.note(lead, 'lead.unmatched', { reason }, { actor: SYSTEM });

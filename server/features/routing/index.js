@@ -1,5 +1,5 @@
 import { flagUntouchedLeads, warnBeforeRecall } from './alerts.js';
-import { moveTasksWithLeads, refuseLeavingWithWork } from './inheritance.js';
+import { moveTasksWithLeads, refuseLeavingWithWork, releaseUnsoldLeads } from './inheritance.js';
 import { rescoreLeads, startRescoring } from './rescoring.js';
 import { routes } from './routes.js';
 import { assignAutomatically, assignOnArrival } from './team.js';
@@ -13,6 +13,7 @@ export default {
     [['configuration.changed'], startRescoring],
     [['lead.created', 'lead.dispatched', 'lead.reopened'], assignOnArrival],
     [['lead.assigned', 'work.inherited'], moveTasksWithLeads],
+    [['lead.sale_cancelled'], releaseUnsoldLeads],
     [['approval.decided'], transferApprovedLeads],
     [['user.leaving'], refuseLeavingWithWork],
     [EVENTS_THAT_END_TRANSFERS, withdrawMootTransfers],

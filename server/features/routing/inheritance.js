@@ -3,9 +3,12 @@ import { isOpenInStore } from '../../../domain/lifecycle.js';
 import { distinct, idsOf, indexBy } from '../../platform/collections.js';
 import { findRow, isAny, updateRows } from '../../platform/database/rows.js';
 import { conflict, forbidden, invalid } from '../../platform/errors.js';
+import { SYSTEM } from '../../platform/events.js';
 import { canSee, visible } from '../accounts/scope.js';
 import { holdActiveUsers } from '../leads/assigning.js';
 import { actOnLeads } from '../leads/bulk-actions.js';
+import { releaseFromLeavers } from '../leads/closing.js';
+import { changeLeads } from '../leads/lead-batch.js';
 import { toUser } from '../notices/audiences.js';
 import { pushRefresh } from '../notices/notify.js';
 
@@ -123,4 +126,10 @@ export async function moveTasksWithLeads(tx, events) {
     .filter(({ leadId, userId }) => userId === formerOwnerOf(handovers.get(leadId)))
     .map(({ id, leadId }) => ({ id, userId: handovers.get(leadId).ownerId }));
   await updateRows(tx, 'tasks', moved, ['userId']);
+}
+
+/** An order can be made, and cancelled, for a customer whose consultant has since left. */
+export function releaseUnsoldLeads(tx, events) {
+  const leadIds = events.map(({ leadId }) => leadId);
+  return changeLeads(tx, SYSTEM, async (batch) => releaseFromLeavers(batch, await batch.lock(leadIds)));
 }

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { after, MINUTE } from '../../../domain/calendar.js';
+import { FOLLOWED_UP_IN_TIME } from '../../../domain/dispatch.js';
 import { canMove, OPEN_STATUSES } from '../../../domain/lifecycle.js';
 import { clock } from '../../platform/clock.js';
 import { idsOf, indexBy } from '../../platform/collections.js';
@@ -12,24 +13,26 @@ import { moveToStores } from '../leads/dispatching.js';
 import { illegalMove } from '../leads/lead-batch.js';
 import { listedLeads } from '../leads/queries.js';
 
-const SHOWN = 3;
 const COUNT_LIMIT = 1000;
 
-/** The pool leads that have waited too long for a person, longest first. One that the robot will call is not waiting. */
+/** The pool leads that have waited too long for a person, and the oldest. One that the robot will call soon is not waiting. */
 export async function readWaitingLeads(db, caller) {
   const { poolAlertMinutes } = (await loadNetwork(db)).settings;
+  const longAgo = after(clock.now(), -poolAlertMinutes * MINUTE);
   const waiting = listedLeads(db, caller)
     .where('leads.storeId', 'is', null)
     .where(isAny('leads.status', OPEN_STATUSES))
-    .where('statusSince', '<=', after(clock.now(), -poolAlertMinutes * MINUTE))
-    .where(sql`not exists (select from robot_calls where lead_id = leads.id and result = 'pending')`)
+    .where('statusSince', '<=', longAgo)
+    .where(
+      sql`not exists (select from robot_calls where lead_id = leads.id and result = 'pending' and coalesce(due_at, requested_at) > ${longAgo})`,
+    )
     .orderBy('statusSince');
   const { count } = await db
     .selectFrom(waiting.clearSelect().select('leads.id').limit(COUNT_LIMIT).as('counted'))
     .select(db.fn.countAll().as('count'))
     .executeTakeFirstOrThrow();
-  const items = count > 0 ? await waiting.limit(SHOWN).execute() : [];
-  return { count, countLimit: COUNT_LIMIT, minutes: poolAlertMinutes, items };
+  const oldest = (await waiting.limit(1).executeTakeFirst()) ?? null;
+  return { count, countLimit: COUNT_LIMIT, minutes: poolAlertMinutes, oldest };
 }
 
 /** The store that the rules wanted for the lead, else the last one that it was recalled from. */
@@ -65,7 +68,7 @@ export const returnMany = (tx, caller, { leadIds }) =>
       return !store.active && conflict('store_inactive', `${store.name} is inactive`);
     },
     async act(batch, leads) {
-      const followedUpInTime = leads.filter(({ poolReason }) => poolReason === 'contacted_in_time');
+      const followedUpInTime = leads.filter(({ poolReason }) => poolReason === FOLLOWED_UP_IN_TIME);
       const moves = leads.map((lead) => ({ lead, storeId: storeToReturnTo(batch, lead), why: { returned: true } }));
       await moveToStores(batch, moves);
       await restoreOwners(batch, followedUpInTime);

@@ -5,7 +5,7 @@ import { clock } from '../../platform/clock.js';
 import { idsOf } from '../../platform/collections.js';
 import { pipelineOf } from '../../testing/pipeline.js';
 import { addOrder } from '../../testing/selling.js';
-import { worldForFile } from '../../testing/world.js';
+import { newPhone, worldForFile } from '../../testing/world.js';
 
 const world = await worldForFile();
 const { admin } = world;
@@ -119,6 +119,25 @@ test('an heir is an active colleague of the same store, and only their own leads
   const leadIds = idsOf(await addLeads(team[1], 1));
   const { results } = await manager.post(`/users/${team[0].id}/inherit`, { toUserId: manager.id, leadIds });
   assert.equal(results[0].code, 'other_owner');
+});
+
+test('a lead whose sale falls through after its owner has left goes to Unassigned', async () => {
+  const store = await world.addStore();
+  const { manager, consultant } = store;
+  const system = await world.addIntegration({ canUpdate: true });
+  const { results } = await system.post('/intake/leads', {
+    externalId: 'sold',
+    phone: newPhone(),
+    region: store.region,
+  });
+  await one(manager, 'assign', await cleanse({ id: results[0].leadId }), { ownerId: consultant.id });
+  await system.post('/intake/leads/sold/events', { type: 'converted' });
+  await manager.patch(`/users/${consultant.id}`, { active: false });
+
+  const sold = await read({ id: results[0].leadId });
+  const order = await addOrder(world, { ...store, consultant: manager }, { lead: sold });
+  await manager.post(`/orders/${order.id}/cancel`, { reason: 'Finance declined' });
+  assert.deepEqual(idsOf(await manager.list('/leads?view=unassigned')), [sold.id]);
 });
 
 test('an assignment and a deactivation at the same moment never leave a lead with someone inactive', async () => {

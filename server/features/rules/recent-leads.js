@@ -5,17 +5,16 @@ import { clock } from '../../platform/clock.js';
 
 const SAMPLE_SIZE = 5000;
 const FIELDS = ['sourceId', 'status', 'createdAt', ...RATING_FIELDS.filter((field) => field !== 'channel')];
-const ARRIVED_IN_POOL = sql`exists (select from events where lead_id = leads.id and type = 'lead.created' and store_id is null)`;
 
 /**
- * The leads of the last `days` and, as `basis`, what they stand for. Of more than 5,000 it takes an even sample,
+ * The leads of the last `days` and, as `basis`, what they stand for. Of more than 5,000 it takes an even sample of about that size,
  * always the same one, by the random end of their ids.
  */
-export async function recentLeads(db, days) {
+export async function recentLeads(db, days, extraFields = []) {
   const recent = db.selectFrom('leads').where('createdAt', '>=', after(clock.now(), -days * DAY));
   const { total } = await recent.select(db.fn.countAll().as('total')).executeTakeFirstOrThrow();
   const leads = await recent
-    .select([...FIELDS, ARRIVED_IN_POOL.as('arrivedInPool')])
+    .select([...FIELDS, ...extraFields])
     .$if(total > SAMPLE_SIZE, (all) =>
       all.where(
         sql`get_byte(uuid_send(id), 14) * 256 + get_byte(uuid_send(id), 15)`,

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { dayOf } from '../../../domain/calendar.js';
 import { createDispatcher, unreachableRules } from '../../../domain/dispatch.js';
 import { createScorer, RATINGS } from '../../../domain/scoring.js';
@@ -9,6 +10,7 @@ import { loadRulebook } from './rulebook.js';
 
 const TRIAL_DAYS = 30;
 const DRAFT = 'draft';
+const ARRIVED_IN_POOL = sql`exists (select from events where lead_id = leads.id and type = 'lead.created' and store_id is null)`;
 
 /** The rules as they would be once `rule` replaces the one with `id`. No `id` adds it, and no `rule` removes that one. */
 function drafted(rules, { id, rule }) {
@@ -82,7 +84,7 @@ export async function tryDispatchRule(db, change) {
   const tried = inPlace.find(({ id }) => id === (change.id ?? DRAFT));
   const draft = tried?.number ? placed(inPlace, tried, tried.number) : inPlace;
 
-  const { leads, basis } = await recentLeads(db, TRIAL_DAYS);
+  const { leads, basis } = await recentLeads(db, TRIAL_DAYS, [ARRIVED_IN_POOL.as('arrivedInPool')]);
   const dispatchable = leads.filter(({ arrivedInPool }) => arrivedInPool).sort((a, b) => a.createdAt - b.createdAt);
   const winners = [dispatchRules, draft].map((rules) =>
     replay(dispatchable, rules, stores, basis.sampled / basis.total),

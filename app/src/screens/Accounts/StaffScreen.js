@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { RowCard } from '../../components/Card';
+import { optionsOf, Picker } from '../../components/Picker';
 import { RecordListScreen } from '../../components/RecordListScreen';
 import { useStores, useUsers } from '../../redux/endpoints/accounts';
 import { useProfile } from '../../redux/session';
@@ -11,12 +13,25 @@ export function StaffScreen() {
   const { t } = useTranslation();
   const { role } = useProfile();
   const stores = useStores().items;
+  const [storeId, setStoreId] = useState(null);
   const stateOf = (user) => (user.active ? user.suspended && t('staff.suspended') : t('common.inactive'));
 
   return (
     <RecordListScreen
       title={t('screens.Staff')}
-      query={useUsers()}
+      query={useUsers({ storeId })}
+      header={
+        stores.length > 1 && (
+          <Picker
+            label={t('staff.showing')}
+            noneLabel={t('staff.allStores')}
+            options={optionsOf(stores)}
+            value={storeId}
+            onChange={setStoreId}
+          />
+        )
+      }
+      empty={{ icon: 'people-outline', title: t('staff.none') }}
       editor={(user, close) => <UserSheet user={user} stores={stores} onClose={close} />}
       row={(user, edit) => (
         <RowCard

@@ -7,9 +7,11 @@ import { EditSheet } from '../../components/form/EditSheet';
 import { NumberField, TextField } from '../../components/form/TextFields';
 import { useSaveForm } from '../../components/form/useSaveForm';
 import { RecordListScreen } from '../../components/RecordListScreen';
+import { SearchBar } from '../../components/SearchBar';
 import { useAddStore, useChangeStore, useStores } from '../../redux/endpoints/accounts';
 import { joinParts } from '../../utils/joinParts';
 import { useFormat } from '../../utils/useFormat';
+import { useSearched } from '../../utils/useSearched';
 import { describeWeek, OpeningHoursField } from './OpeningHoursField';
 
 const NEW_STORE = {
@@ -58,11 +60,17 @@ function StoreSheet({ store, onClose }) {
 export function StoresScreen() {
   const { t } = useTranslation();
   const format = useFormat();
+  const [stores, onSearch] = useSearched(useStores(), ({ name, region }) => `${name} ${region}`);
   return (
     <RecordListScreen
       title={t('screens.Stores')}
-      query={useStores()}
-      empty={{ icon: 'storefront-outline', title: t('stores.none'), hint: t('stores.noneHint') }}
+      query={stores}
+      toolbar={onSearch && <SearchBar label={t('stores.search')} initialText={stores.search} onSearch={onSearch} />}
+      empty={
+        stores.search
+          ? { title: t('stores.noMatch') }
+          : { icon: 'storefront-outline', title: t('stores.none'), hint: t('stores.noneHint') }
+      }
       editor={(store, close) => <StoreSheet store={store} onClose={close} />}
       row={(store, edit) => (
         <RowCard

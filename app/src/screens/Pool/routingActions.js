@@ -1,3 +1,4 @@
+import { isOfferedReturn } from '../../../../domain/dispatch';
 import { CALL_RESULTS, canMove, isOpenInStore } from '../../../../domain/lifecycle';
 import { ADMINS, MANAGEMENT } from '../../../../domain/roles';
 import { ChoiceSheet } from '../../components/ChoiceSheet';
@@ -56,7 +57,7 @@ export const ROUTING_ACTIONS = [
     name: 'return',
     icon: 'return-down-back-outline',
     roles: ADMINS,
-    suits: ({ poolReason }) => ['recalled_from_store', 'contacted_in_time'].includes(poolReason),
+    suits: isOfferedReturn,
     Sheet: ReturnSheet,
   },
   { name: 'assign', icon: 'person-outline', roles: MANAGEMENT, suits: isOpenInStore, Sheet: AssignSheet },

@@ -9,9 +9,11 @@ import { PickerField } from '../../components/form/ChoiceFields';
 import { TextField } from '../../components/form/TextFields';
 import { optionsOf } from '../../components/Picker';
 import { RecordListScreen } from '../../components/RecordListScreen';
+import { SearchBar } from '../../components/SearchBar';
 import { useStores } from '../../redux/endpoints/accounts';
 import { useSources } from '../../redux/endpoints/leads';
 import { DISPATCH_RULE_EDITS, useDispatchRules } from '../../redux/endpoints/rules';
+import { useSearched } from '../../utils/useSearched';
 import { RuleSheet } from './RuleSheet';
 import { DispatchEffect } from './Trial';
 import { describeMatch, describeUnreachable, nameIn } from './wording';
@@ -77,6 +79,10 @@ export function DispatchRulesScreen() {
     () => (rules.every(({ storeId }) => storesById.has(storeId)) ? unreachableRules(rules, storesById) : []),
     [rules, storesById],
   );
+  const [shown, onSearch] = useSearched(
+    query,
+    (rule) => `${storesById.get(rule.storeId)?.name} ${describeMatch(rule, sources, t)}`,
+  );
 
   function row(rule, edit) {
     const store = storesById.get(rule.storeId);
@@ -99,8 +105,15 @@ export function DispatchRulesScreen() {
     <RecordListScreen
       title={t('screens.DispatchRules')}
       subtitle={t('rules.dispatch.subtitle')}
-      query={query}
-      empty={{ icon: 'navigate-outline', title: t('rules.dispatch.none'), hint: t('rules.dispatch.noneHint') }}
+      query={shown}
+      toolbar={
+        onSearch && <SearchBar label={t('rules.dispatch.search')} initialText={shown.search} onSearch={onSearch} />
+      }
+      empty={
+        shown.search
+          ? { title: t('stores.noMatch') }
+          : { icon: 'navigate-outline', title: t('rules.dispatch.none'), hint: t('rules.dispatch.noneHint') }
+      }
       editor={(rule, close) => (
         <DispatchRuleSheet rule={rule} rules={rules} stores={stores} sources={sources} onClose={close} />
       )}

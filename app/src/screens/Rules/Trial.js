@@ -4,8 +4,6 @@ import { Banner } from '../../components/Banner';
 import { Card, Fact } from '../../components/Card';
 import { Loaded } from '../../components/QueryStates';
 import { Text } from '../../components/Text';
-import { Tiles } from '../../components/Tiles';
-import { RATING_TONES } from '../../constants/leadLooks';
 import { describeBasis, describeUnreachable, signed } from './wording';
 
 const TYPING_PAUSE_MS = 400;
@@ -56,27 +54,23 @@ function Summary({ trial, change, what }) {
   return <Text>{[matched, t(`rules.trial.${what}`, { count: trial.changed })].filter(Boolean).join(' ')}</Text>;
 }
 
-export function RatingEffect({ trial, change }) {
-  const { t } = useTranslation();
-  const tiles = trial.ratings.map(({ rating, before, after }) => ({
-    label: t(before === after ? 'rules.trial.same' : 'rules.trial.was', { rating, before }),
-    value: after,
-    tone: RATING_TONES[rating],
-  }));
-  return (
-    <>
-      <Summary trial={trial} change={change} what="rerated" />
-      <Tiles tiles={tiles.slice(0, 2)} />
-      <Tiles tiles={tiles.slice(2)} />
-    </>
-  );
-}
-
 function Shift({ label, before, after, tone }) {
   const { t } = useTranslation();
   if (before === after) return <Fact label={label} value={after} />;
   return (
     <Fact label={label} tone={tone} value={t('rules.trial.shift', { before, after, by: signed(after - before) })} />
+  );
+}
+
+export function RatingEffect({ trial, change }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Summary trial={trial} change={change} what="rerated" />
+      {trial.ratings.map(({ rating, ...counts }) => (
+        <Shift key={rating} label={t('rules.rating', { rating })} tone="blue" {...counts} />
+      ))}
+    </>
   );
 }
 
