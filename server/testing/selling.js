@@ -1,4 +1,5 @@
 import { DELIVERY_CHECKLIST } from '../../domain/order.js';
+import { formWithFile } from '../demo/pictures.js';
 
 export const CAR = { model: 'Aster', trim: 'Touring' };
 export const BASE_PRICE = 30_000;
@@ -10,12 +11,7 @@ export const PNG = Buffer.from(
 );
 
 /** The payload and headers of a multipart upload: `client.send('POST', url, ...uploadOf(bytes))`. */
-export function uploadOf(bytes, fields = {}) {
-  const form = new FormData();
-  for (const [name, value] of Object.entries(fields)) form.append(name, value);
-  form.append('file', new Blob([bytes]), 'upload');
-  return [form, {}];
-}
+export const uploadOf = (bytes, fields) => [formWithFile(bytes, 'upload', fields), {}];
 
 let serial = 0;
 export const newVin = () => `1ZZTESTA0V${String((serial += 1)).padStart(7, '0')}`;

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { ORDER_STATUSES, VEHICLE_STATUSES } from '../../../domain/order.js';
 import { MANAGEMENT } from '../../../domain/roles.js';
 import { flag, id, oneOf, reasonBody, text } from '../../../domain/schemas/fields.js';
@@ -81,9 +82,11 @@ export const routes = [
   drives.change('/sign', 'Sign the agreement', { body: signingSchema, prepare: prepareSigning }, signTestDrive),
   drives.change('/survey', 'Record the five scores', { body: surveySchema }, rateTestDrive),
   {
-    ...drives.one('POST', '/survey-link', 'Make a link to the survey for the customer'),
+    ...drives.one('POST', '/survey-link', 'Make a link to the survey, and optionally send it by SMS'),
+    body: z.object({ bySms: z.boolean().optional() }).nullish(),
     prepare: publicUrl,
-    write: (tx, { caller, params, prepared }) => sendSurvey(tx, caller, params.id, { publicUrl: prepared }),
+    write: (tx, { caller, params, body, prepared }) =>
+      sendSurvey(tx, caller, params.id, { ...body, publicUrl: prepared }),
   },
 
   orders.list('List orders, newest first', { ...ofLead, status: oneOf(ORDER_STATUSES), open: flag }, listOrders),

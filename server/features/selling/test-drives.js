@@ -4,6 +4,7 @@ import { mapPage } from '../../platform/database/paging.js';
 import { findRow, insertRow, updateRow } from '../../platform/database/rows.js';
 import { conflict, invalid } from '../../platform/errors.js';
 import { newId } from '../../platform/ids.js';
+import { sendSms } from '../calls/sms.js';
 import { checkFile, saveFile } from '../files/files.js';
 import { markContact } from '../leads/follow-ups.js';
 import { changeLeads } from '../leads/lead-batch.js';
@@ -128,11 +129,17 @@ export function rateTestDrive(tx, actor, id, { satisfaction }) {
   });
 }
 
-export function sendSurvey(tx, caller, id, { publicUrl }) {
+/** Gives the link, having also sent it through the store's work number if `bySms`. */
+export function sendSurvey(tx, caller, id, { publicUrl, bySms }) {
   return changeDrive(tx, caller, id, 'signed', async (drive, batch, lead) => {
     requireLeadInStore(lead, drive);
     const url = await addCustomerLink(tx, 'survey', drive, publicUrl);
-    await noteDrive(batch, lead, drive, 'test_drive.survey_sent');
+    if (bySms) {
+      const text = `${batch.rules.stores.get(drive.storeId).name}: how was your test ${drive.kind}? ${url}`;
+      await sendSms(tx, caller, { lead, text, about: 'questionnaire' });
+    } else {
+      await noteDrive(batch, lead, drive, 'test_drive.survey_sent');
+    }
     return { url };
   });
 }

@@ -1,1 +1,33 @@
-export default { screens: {} };
+import { ADMINS, STAFF } from '../../../../domain/roles';
+import { DiscountDetails, OrderDetails } from './approvalDetails';
+import { KeepRatesOffline } from './KeepRatesOffline';
+import { LeadSales, SellingActions } from './LeadSales';
+import { SELLING_TIMELINE } from './timelineEntries';
+
+export default {
+  load: () => import('./screens'),
+  screens: {
+    Orders: { path: 'orders', roles: STAFF, icon: 'receipt', tone: 'green' },
+    OrderEntry: { path: 'leads/:leadId/order', roles: STAFF },
+    Order: { path: 'orders/:id', roles: STAFF },
+    Delivery: { path: 'orders/:id/delivery', roles: STAFF },
+    TestDrives: { path: 'test-drives', roles: STAFF, icon: 'speedometer', tone: 'orange' },
+    Booking: { path: 'leads/:leadId/test-drive', roles: STAFF },
+    TestDrive: { path: 'test-drives/:id', roles: STAFF },
+    Signing: { path: 'test-drives/:id/sign', roles: STAFF },
+    QuoteEntry: { path: 'leads/:leadId/quote', roles: STAFF },
+    Quote: { path: 'quotes/:id', roles: STAFF },
+    Inventory: { path: 'inventory', roles: STAFF, icon: 'car-sport', tone: 'teal' },
+    Calculator: { path: 'calculator', roles: STAFF, icon: 'calculator', tone: 'purple' },
+    Catalogue: { path: 'catalogue', roles: ADMINS, icon: 'pricetags', tone: 'blue' },
+    Prices: { path: 'catalogue/prices', roles: ADMINS },
+    InsuranceRates: { path: 'catalogue/insurance-rates', roles: ADMINS },
+    VinPrefixes: { path: 'catalogue/vin-prefixes', roles: ADMINS },
+    Terms: { path: 'catalogue/test-drive-terms', roles: ADMINS },
+  },
+  leadActions: [SellingActions],
+  leadPanels: [LeadSales],
+  approvalDetails: { discount: DiscountDetails, order: OrderDetails },
+  timeline: SELLING_TIMELINE,
+  background: [KeepRatesOffline],
+};

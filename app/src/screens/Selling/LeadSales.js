@@ -1,0 +1,95 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { canMove } from '../../../../domain/lifecycle';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { TintedIcon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { layout } from '../../constants/theme';
+import { useOpen } from '../../navigation/AreasContext';
+import { useOrders, useQuotes, useTestDrives } from '../../redux/endpoints/selling';
+import { useProfile } from '../../redux/session';
+import { joinParts } from '../../utils/joinParts';
+import { useFormat } from '../../utils/useFormat';
+import { carName } from './carName';
+import { StatusBadge } from './StatusBadge';
+
+const ACTIONS = [
+  { screen: 'Booking', icon: 'speedometer-outline', title: 'testDrive.action' },
+  { screen: 'QuoteEntry', icon: 'document-text-outline', title: 'quote.action' },
+  { screen: 'OrderEntry', icon: 'receipt-outline', title: 'order.action' },
+];
+
+/** Selling is the store's work, so an admin sees the results but is offered no actions. */
+export function SellingActions({ lead }) {
+  const { t } = useTranslation();
+  const open = useOpen();
+  const { store } = useProfile();
+  if (!store || !canMove(lead, 'followUp')) return null;
+  return ACTIONS.map(({ screen, icon, title }) => (
+    <Button
+      key={screen}
+      kind="outline"
+      grow
+      icon={icon}
+      title={t(title)}
+      onPress={() => open(screen, { leadId: lead.id })}
+    />
+  ));
+}
+
+const KINDS = {
+  order: { screen: 'Order', icon: 'receipt-outline', tone: 'green' },
+  quote: { screen: 'Quote', icon: 'document-text-outline', tone: 'blue' },
+  testDrive: { screen: 'TestDrive', icon: 'speedometer-outline', tone: 'orange' },
+};
+
+function SaleLine({ of, record, title, detail }) {
+  const open = useOpen();
+  const { screen, icon, tone } = KINDS[of];
+  return (
+    <Touchable style={layout.row} onPress={() => open(screen, { id: record.id })}>
+      <TintedIcon name={icon} tone={tone} size={34} />
+      <View style={layout.grow}>
+        <Text variant="strong">{title}</Text>
+        <Text variant="caption">{joinParts(carName(record), detail)}</Text>
+      </View>
+      <StatusBadge of={of} status={record.status} />
+    </Touchable>
+  );
+}
+
+export function LeadSales({ lead }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const ofLead = { leadId: lead.id };
+  const lines = [
+    ...useOrders(ofLead).items.map((record) => ({
+      of: 'order',
+      record,
+      title: t('order.numbered', { number: record.number }),
+      detail: format.money(record.amountDue),
+    })),
+    ...useQuotes(ofLead).items.map((record) => ({
+      of: 'quote',
+      record,
+      title: t('quote.numbered', { number: record.number }),
+      detail: format.money(record.total),
+    })),
+    ...useTestDrives(ofLead).items.map((record) => ({
+      of: 'testDrive',
+      record,
+      title: t(`testDrive.kinds.${record.kind}`),
+      detail: format.dateTime(record.at),
+    })),
+  ];
+  if (lines.length === 0) return null;
+  return (
+    <Card title={t('selling.panel')}>
+      {lines.map((line) => (
+        <SaleLine key={line.record.id} {...line} />
+      ))}
+    </Card>
+  );
+}

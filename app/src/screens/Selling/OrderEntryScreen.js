@@ -1,0 +1,94 @@
+import { useTranslation } from 'react-i18next';
+import { isOfferable } from '../../../../domain/quote';
+import { orderSchema } from '../../../../domain/schemas/selling';
+import { Button } from '../../components/Button';
+import { Card, Fact } from '../../components/Card';
+import { PickerField } from '../../components/form/ChoiceFields';
+import { useSaveForm } from '../../components/form/useSaveForm';
+import { Empty } from '../../components/QueryStates';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { usePlaceOrder, useQuotes } from '../../redux/endpoints/selling';
+import { joinParts } from '../../utils/joinParts';
+import { useFormat } from '../../utils/useFormat';
+import { carName } from './carName';
+import { FormScreen, WhenLoaded } from './FormScreen';
+import { VehicleField } from './VehicleField';
+
+function OrderForm({ quotes, quoteId = quotes.find(isOfferable)?.id ?? null, onPlaced }) {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const placeOrder = usePlaceOrder();
+  const [{ leadId, leadName }] = quotes;
+  const form = useSaveForm({
+    schema: orderSchema,
+    defaults: { leadId, quoteId, vehicleId: null },
+    save: (values) => placeOrder(values).then(onPlaced),
+  });
+  const quote = quotes.find(({ id }) => id === form.watch('quoteId'));
+  const options = quotes.map((offered) => ({
+    value: offered.id,
+    label: joinParts(carName(offered), money(offered.total)),
+    detail: joinParts(t('quote.numbered', { number: offered.number }), t(`quote.status.${offered.status}`)),
+    disabled: !isOfferable(offered),
+  }));
+
+  function chooseQuote(id) {
+    form.setValue('quoteId', id, { shouldValidate: true });
+    form.setValue('vehicleId', null);
+  }
+  return (
+    <FormScreen
+      form={form}
+      title={t('screens.OrderEntry')}
+      subtitle={leadName}
+      saveTitle={t('order.place')}
+      summary={<Fact label={t('quote.total')} value={quote && money(quote.total)} strong />}
+    >
+      <Card>
+        <PickerField
+          form={form}
+          name="quoteId"
+          label={t('screens.Quote')}
+          hint={quotes.some(isOfferable) ? null : t('order.noApprovedQuote')}
+          options={options}
+          onChange={chooseQuote}
+        />
+        {quote && (
+          <VehicleField
+            form={form}
+            filters={{ storeId: quote.storeId, model: quote.vehicleModel, trim: quote.trim }}
+            noneText={t('order.noVehicle', { car: carName(quote) })}
+          />
+        )}
+        <Text variant="caption">{t('order.whatHappens')}</Text>
+      </Card>
+    </FormScreen>
+  );
+}
+
+export function OrderEntryScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const { leadId, quoteId } = route.params;
+  const quotes = useQuotes({ leadId });
+  const title = t('screens.OrderEntry');
+  return (
+    <WhenLoaded title={title} queries={[quotes]}>
+      {() =>
+        quotes.items.length > 0 ? (
+          <OrderForm
+            quotes={quotes.items}
+            quoteId={quoteId}
+            onPlaced={({ id }) => navigation.replace('Order', { id })}
+          />
+        ) : (
+          <Screen title={title} scroll>
+            <Empty icon="document-text-outline" title={t('order.noQuote')} hint={t('order.noQuoteHint')}>
+              <Button title={t('quote.action')} onPress={() => navigation.replace('QuoteEntry', { leadId })} />
+            </Empty>
+          </Screen>
+        )
+      }
+    </WhenLoaded>
+  );
+}

@@ -1,0 +1,2 @@
+/** "Aster Touring", for a vehicle, price, quote, order or test drive. */
+export const carName = ({ vehicleModel, model = vehicleModel, trim }) => `${model} ${trim}`;
