@@ -25,6 +25,19 @@ program
   .action(from('create-admin', 'createAdmin'));
 
 program
+  .command('backup')
+  .description('write all data and files to one file; works while the server runs')
+  .argument('<file>')
+  .action(from('backup', 'backup'));
+
+program
+  .command('restore')
+  .description('load a backup into either engine; the server must be stopped')
+  .argument('<file>')
+  .option('--force', 'replace the data that is there')
+  .action(from('backup', 'restore'));
+
+program
   .command('stand-in')
   .description('run the stand-in robot and work number provider')
   .option('--port <port>', 'where to listen', '4100')

@@ -32,8 +32,8 @@ export async function createServer(givenConfig) {
       return config.publicUrl;
     },
 
-    startJobs() {
-      stopJobs = startJobs([...jobs, ...database.jobs], context);
+    startJobs(extraJobs = []) {
+      stopJobs = startJobs([...jobs, ...database.jobs, ...extraJobs], context);
     },
 
     runJobsNow: () => runJobsNow(jobs, context),

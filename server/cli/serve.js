@@ -2,7 +2,8 @@ import cluster from 'node:cluster';
 import { issueSetUpToken } from '../features/accounts/first-admin.js';
 import { readConfig } from '../platform/config.js';
 import { UsageError } from '../platform/errors.js';
-import { createServer } from '../server.js';
+import { gatherMetricsForWorkers } from '../platform/metrics.js';
+import { dailyBackups } from './daily-backups.js';
 import { performOn } from './operations.js';
 
 const RESTART_DELAY_MS = 1000;
@@ -14,17 +15,18 @@ export function onStop(stop) {
 }
 
 /** Puts an opened server into service, and gives its address. */
-export async function goLive(server) {
+export async function goLive(server, extraJobs) {
   const address = await server.listen().catch(async (error) => {
     await server.close();
     throw error.code === 'EADDRINUSE' ? new UsageError(`Port ${error.port} is in use. Set another PORT.`) : error;
   });
   server.folderOwner?.answerWith((request) => performOn(server.context, request));
-  server.startJobs();
+  server.startJobs(extraJobs);
   return address;
 }
 
 function superviseWorkers(count) {
+  gatherMetricsForWorkers();
   let isStopping = false;
   const start = () => {
     let hasListened = false;
@@ -50,8 +52,10 @@ export async function serve() {
   const config = readConfig();
   if (config.workers > 1 && cluster.isPrimary) return superviseWorkers(config.workers);
 
+  // Loaded here, so that the supervisor of several workers stays small.
+  const { createServer } = await import('../server.js');
   const server = await createServer(config);
-  const address = await goLive(server);
+  const address = await goLive(server, config.databaseUrl ? [] : [dailyBackups]);
   onStop(server.close);
   if (cluster.isWorker && cluster.worker.id > 1) return;
 

@@ -2,6 +2,8 @@ import path from 'node:path';
 import { z } from 'zod';
 import { UsageError } from './errors.js';
 
+const isAddressOrRange = (text) => z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]).safeParse(text).success;
+
 const environmentSchema = z
   .object({
     HOST: z.string().default('127.0.0.1'),
@@ -11,6 +13,12 @@ const environmentSchema = z
     WORKERS: z.coerce.number().int().min(1).max(64).default(1),
     PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
     ALLOW_PRIVATE_URLS: z.stringbool().default(false),
+    TRUST_PROXY: z
+      .string()
+      .transform((list) => list.split(',').map((address) => address.trim()))
+      .refine((list) => list.every(isAddressOrRange), 'give addresses or ranges, such as 127.0.0.1,10.0.0.0/8')
+      .optional(),
+    METRICS_TOKEN: z.string().regex(/^\S{20,}$/, 'use at least 20 characters, with no space').optional(),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   })
   .refine((env) => env.WORKERS === 1 || env.DATABASE_URL, {
@@ -31,6 +39,8 @@ export function readConfig(environment = process.env) {
     workers: env.WORKERS,
     publicUrl: env.PUBLIC_URL?.replace(/\/+$/, ''),
     allowPrivateUrls: env.ALLOW_PRIVATE_URLS,
+    trustProxy: env.TRUST_PROXY,
+    metricsToken: env.METRICS_TOKEN,
     logLevel: env.LOG_LEVEL,
   };
 }

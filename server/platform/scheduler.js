@@ -1,4 +1,5 @@
 import { signalAfterCommit } from './database/transaction.js';
+import { jobFailures, jobSeconds } from './metrics.js';
 
 const WAKE = 'wake';
 
@@ -8,17 +9,23 @@ export const wakeJob = (tx, name) => signalAfterCommit(tx, WAKE, name);
 /** Locks up to `limit` rows that no other process is working on. They stay claimed until the transaction ends. */
 export const claim = (query, limit) => query.limit(limit).forUpdate().skipLocked().execute();
 
-function startJob({ name, everyMs, run }, context) {
+function startJob({ name, everyMs, firstAfterMs, run }, serverContext) {
+  const stopper = new AbortController();
+  const context = { ...serverContext, stopping: stopper.signal };
   let timer, running, wanted, stopped;
 
   async function work() {
     while (wanted && !stopped) {
       wanted = false;
+      const stopTiming = jobSeconds.startTimer({ name });
       try {
         if (await run(context)) wanted = true;
       } catch (err) {
+        if (err.name === 'AbortError' && stopped) break;
+        jobFailures.inc({ name });
         context.log.error({ err, job: name }, 'A job failed and will run again');
       }
+      stopTiming();
       // The embedded database answers without yielding, so requests get their turn here.
       await new Promise(setImmediate);
     }
@@ -35,10 +42,12 @@ function startJob({ name, everyMs, run }, context) {
 
   const onSignal = (wokenName) => wokenName === name && wake();
   context.signals.on(WAKE, onSignal);
-  wake();
+  if (firstAfterMs) timer = setTimeout(wake, firstAfterMs);
+  else wake();
 
   return async () => {
     stopped = true;
+    stopper.abort();
     clearTimeout(timer);
     context.signals.off(WAKE, onSignal);
     await running;
@@ -46,8 +55,8 @@ function startJob({ name, everyMs, run }, context) {
 }
 
 /**
- * Starts jobs of the form `{ name, everyMs, run(context) }` and gives the function that stops them.
- * `run` does one batch of due work, and returns true while more is waiting.
+ * Starts jobs of the form `{ name, everyMs, firstAfterMs?, run(context) }` and gives the function that stops them.
+ * `run` does one batch of due work, and returns true while more is waiting. Long work heeds `context.stopping`.
  */
 export function startJobs(jobs, context) {
   const stops = jobs.map((job) => startJob(job, context));

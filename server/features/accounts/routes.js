@@ -16,6 +16,7 @@ import { changeSettings, readSettings } from './network.js';
 import { hashPassword } from './passwords.js';
 import { inScope } from './scope.js';
 import { changeOwnPassword, endSignIns, profileOf, signIn } from './sign-ins.js';
+import { takeTurn } from './turns.js';
 import { addUser, changeUser, listUsers, readUser } from './users.js';
 
 // Enough for a whole showroom behind one address.
@@ -36,7 +37,7 @@ export const routes = [
     body: setUpSchema,
     status: 201,
     options: PASSWORD_RATE,
-    prepare: withHashedPassword,
+    prepare: (context, request) => takeTurn(request.ip, () => withHashedPassword(context, request)),
     write: (tx, { prepared }) => setUp(tx, prepared),
   },
   {
@@ -46,7 +47,7 @@ export const routes = [
     summary: 'Sign in',
     body: signInSchema,
     options: PASSWORD_RATE,
-    handle: ({ db }, { body }) => signIn(db, body),
+    handle: ({ db }, { body, ip }) => takeTurn(ip, () => signIn(db, body)),
   },
   {
     method: 'POST',
@@ -62,7 +63,7 @@ export const routes = [
     summary: 'Change your password and end your other sign-ins',
     body: passwordChangeSchema,
     options: PASSWORD_RATE,
-    handle: ({ db }, { caller, body }) => changeOwnPassword(db, caller, body),
+    handle: ({ db }, { caller, body, ip }) => takeTurn(ip, () => changeOwnPassword(db, caller, body)),
   },
   {
     method: 'GET',

@@ -11,7 +11,7 @@ function memoised(convert) {
 
 /** Code says `storeId` and SQL says `store_id`. */
 export const toColumn = memoised((field) => field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`));
-const toField = memoised((column) => column.replace(/_(.)/g, (_match, letter) => letter.toUpperCase()));
+export const toField = memoised((column) => column.replace(/_(.)/g, (_match, letter) => letter.toUpperCase()));
 
 // Kysely's CamelCasePlugin copies every query and every row. These two rename as they go.
 class SnakeCaseCompiler extends PostgresQueryCompiler {

@@ -9,12 +9,15 @@ import Fastify, { LogController } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
 import { notFound } from '../errors.js';
+import { requestSeconds } from '../metrics.js';
 import { answerError } from './error-handler.js';
 import { addRoutes, PUBLIC } from './routes.js';
 import { webApp } from './web-app.js';
 
 const { version } = createRequire(import.meta.url)('../../../package.json');
 const BODY_LIMIT_BYTES = 1024 * 1024;
+// Long enough for the largest upload from a phone. Without it a sender that stalls keeps its buffers for ever.
+const REQUEST_TIMEOUT_MS = 300_000;
 
 const SECURITY_HEADERS = {
   contentSecurityPolicy: {
@@ -48,8 +51,9 @@ const serviceRoutes = (app) => [
 /** Logs the route's pattern, never its address: paths and queries hold names, phones, codes and tokens. */
 function logRequest(request, reply, done) {
   const { method, routeOptions, caller } = request;
-  const ms = Math.round(reply.elapsedTime);
-  request.log.info({ method, route: routeOptions.url, status: reply.statusCode, ms, caller: caller?.id }, 'request');
+  const [route, status, ms] = [routeOptions.url ?? 'unknown', reply.statusCode, reply.elapsedTime];
+  requestSeconds.observe({ method, route, status }, ms / 1000);
+  request.log.info({ method, route, status, ms: Math.round(ms), caller: caller?.id }, 'request');
   done();
 }
 
@@ -59,6 +63,8 @@ export async function buildApp(features, context) {
     loggerInstance: context.log,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: context.config.trustProxy,
     frameworkErrors: answerError,
     routerOptions: { maxParamLength: 1000 },
   });

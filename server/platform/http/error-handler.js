@@ -2,8 +2,9 @@ import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { invalid, invalidFromIssues, Refusal } from '../errors.js';
 
 const CODES_BY_STATUS = { 404: 'not_found', 413: 'too_large', 415: 'unsupported_type', 429: 'too_many_requests' };
-// PostgreSQL's classes for a lost connection, exhausted resources, shutdown and failed I/O; then Node's.
-const UNAVAILABLE = /^(08|53|57P|58|ECONN|EPIPE|ETIMEDOUT|ENOSPC)/;
+// PostgreSQL's classes for a lost connection, exhausted resources, shutdown and failed I/O; then a standby, a race
+// lost too often, and Node's codes.
+const UNAVAILABLE = /^(08|53|57P|58|25006|40001|40P01|ECONN|EPIPE|ETIMEDOUT|ENOSPC|EHOST|ENET|ENOTFOUND|EAI_AGAIN)/;
 const BAD_VALUE = /^22/;
 
 function refusalOf(error) {

@@ -8,12 +8,12 @@ export const INTEGRATIONS = ['integration'];
 export const bearerToken = (request) => /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 
 /** `authenticators` are tried in turn. Each gives the caller that a token stands for, or nothing. */
-function guard(access, authenticators, db) {
+function guard(access, authenticators, { db, config }) {
   // Trying an outside system's key first spares each of its leads a look-up among sign-ins.
   const inOrder = access === INTEGRATIONS ? authenticators.toReversed() : authenticators;
   return async (request) => {
     const token = bearerToken(request);
-    for (const authenticate of token ? inOrder : []) request.caller ??= await authenticate(db, token);
+    for (const authenticate of token ? inOrder : []) request.caller ??= await authenticate(db, token, config);
     if (!request.caller) throw unauthorized();
     if (!access.includes(request.caller.role)) throw forbidden();
   };
@@ -52,7 +52,7 @@ export function addRoutes(app, routes, { tag, context, authenticators }) {
     app.route({
       method,
       url,
-      onRequest: isPublic ? [] : guard(access, authenticators, context.db),
+      onRequest: isPublic ? [] : guard(access, authenticators, context),
       handler: handlerOf(route, context),
       ...options,
       schema: {
