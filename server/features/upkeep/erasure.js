@@ -14,7 +14,7 @@ const NOBODY = {
   ...{ phone: null, otherPhones: [], email: null, notes: null, budget: null, region: null, tags: [], consent: false },
 };
 
-/** Keys of event data whose text the product chose, and that counts and the timeline read. Any other text goes. */
+/** Keys of event data whose text the product chose, and that reports count by. Any other text goes. */
 const CODED = new Set(['from', 'to', 'kind', 'result', 'rating', 'why', 'how', 'type', 'status', 'purpose', 'about']);
 const ABOUT_THE_SALE = new Set(['model', 'trim']);
 
@@ -31,8 +31,13 @@ function withoutText(data, alsoKept) {
 export async function eraseHistory(tx, erasures) {
   const leadIds = erasures.map(({ leadId }) => leadId);
   const isTheirs = isAny('leadId', leadIds);
-  const events = await tx.selectFrom('events').select(['id', 'data']).where(isTheirs).execute();
-  const blanked = events.map((event) => ({ id: event.id, data: withoutText(event.data) }));
+  const events = await tx
+    .selectFrom('events')
+    .select(['id', 'data'])
+    .where(isTheirs)
+    .where('type', '!=', 'lead.erased')
+    .execute();
+  const blanked = events.map((event) => ({ id: event.id, data: { ...withoutText(event.data), erased: true } }));
   await updateRows(tx, 'events', blanked, ['data']);
   await tx.updateTable('followUps').set({ note: '' }).where(isTheirs).execute();
   await tx.deleteFrom('tasks').where(isTheirs).where('done', '=', false).execute();
