@@ -38,6 +38,7 @@ export const settingsSchema = localeSchema.extend({
   retryUnreachableMinutes: minutes,
   callTimeoutMinutes: minutes,
   autoVerifyRecalls: z.boolean(),
+  checklistHidden: z.boolean(),
   tagKeywords: z
     .array(tagSchema)
     .max(100)
@@ -64,6 +65,7 @@ export const DEFAULT_SETTINGS = {
   retryUnreachableMinutes: 240,
   callTimeoutMinutes: 30,
   autoVerifyRecalls: false,
+  checklistHidden: false,
   tagKeywords: DEFAULT_TAG_KEYWORDS,
   lostReasons: ['Not interested', 'Bought elsewhere', 'Price', 'Finance declined', 'Model not available', 'Postponed'],
 };

@@ -6,6 +6,7 @@ import { HOUR } from '../../../domain/calendar.js';
 import { CALL_RESULTS, isOpen } from '../../../domain/lifecycle.js';
 import { clock } from '../../platform/clock.js';
 import { idsOf } from '../../platform/collections.js';
+import { POSTGRES_URL } from '../../testing/database.js';
 import { pipelineOf } from '../../testing/pipeline.js';
 import { newPhone, worldForFile } from '../../testing/world.js';
 
@@ -104,33 +105,45 @@ const step = fc.record({
   dice: fc.noBias(fc.array(fc.nat(999), { minLength: 8, maxLength: 8 })),
 });
 
-test('after any sequence, each lead is closed or in one queue, with one deadline and task, and no phone is held twice', async () => {
-  await fc.assert(
+async function take({ name, dice }, { phones, knownIds, sent }) {
+  const rolls = [...dice];
+  const pick = (options) => options[rolls.pop() % options.length];
+  const store = pick(stores);
+  const contact = {
+    name: 'Made Up',
+    sourceId: world.source.id,
+    region: store.region,
+    phone: pick(phones),
+    otherPhones: pick([[], [], phones.slice(-1)]),
+  };
+  const [person, leadIds] = [pick(store.staff), [pick(knownIds), pick(knownIds)]];
+  const request = await STEPS[name]({ store, person, contact, leadIds, sent, pick, hours: dice[0] % 200 });
+  if (!request) return;
+
+  const [user, method, url, payload] = request;
+  const { status, body } = await user.send(method, url, payload);
+  assert.ok(status < 300 || [403, 409].includes(status), `${name} answered ${status} ${body.message}`);
+  sent.push(request);
+  if (status === 201 && url === '/leads') knownIds.push(body.id);
+  if (user === system) knownIds.push(body.results[0].leadId);
+}
+
+/** Plays random steps, `atOnce` at a time, and checks every lead after each. */
+const play = (atOnce, numRuns) =>
+  fc.assert(
     fc.asyncProperty(fc.array(step, { minLength: 40, maxLength: 40 }), async (steps) => {
       const phones = [newPhone(), newPhone(), newPhone()];
       const first = await world.addLead(stores[0].consultant, { phone: phones[0] });
-      const [knownIds, sent] = [[first.id], [[admin, 'GET', '/leads']]];
-
-      for (const { name, dice } of steps) {
-        const rolls = [...dice];
-        const pick = (options) => options[rolls.pop() % options.length];
-        const store = pick(stores);
-        const contact = { name: 'Made Up', sourceId: world.source.id, region: store.region, phone: pick(phones) };
-        contact.otherPhones = pick([[], [], phones.slice(-1)]);
-        const [person, leadIds] = [pick(store.staff), [pick(knownIds), pick(knownIds)]];
-        const request = await STEPS[name]({ store, person, contact, leadIds, sent, pick, hours: dice[0] % 200 });
-
-        if (request) {
-          const [user, ...call] = request;
-          const { status, body } = await user.send(...call);
-          assert.ok(status < 300 || [403, 409].includes(status), `${name} answered ${status} ${body.message}`);
-          sent.push(request);
-          if (status === 201 && call[1] === '/leads') knownIds.push(body.id);
-          if (user === system) knownIds.push(body.results[0].leadId);
-        }
-        await assertNoLeadIsLost(knownIds);
+      const story = { phones, knownIds: [first.id], sent: [[admin, 'GET', '/leads']] };
+      for (let start = 0; start < steps.length; start += atOnce) {
+        await Promise.all(steps.slice(start, start + atOnce).map((each) => take(each, story)));
+        await assertNoLeadIsLost(story.knownIds);
       }
     }),
-    { seed: 2027, numRuns: 8, endOnFailure: true },
+    { seed: 2027, numRuns, endOnFailure: true },
   );
-});
+
+test('after any sequence, each lead is closed or in one queue, with one deadline and task, and no phone is held twice', () =>
+  play(1, 6));
+
+if (POSTGRES_URL) test('the same holds when the steps race each other', () => play(5, 4));

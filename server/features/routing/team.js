@@ -85,7 +85,10 @@ const countOfLeads = (condition) =>
 
 const members = (db) =>
   consultants(db).select([
-    ...['users.id', 'name', 'storeId', 'suspended'],
+    'users.id',
+    'name',
+    'storeId',
+    'suspended',
     WEIGHT.as('weight'),
     isHereToday().as('availableToday'),
     countOfLeads(sql`true`).as('openLeads'),

@@ -16,7 +16,7 @@ import { useToast } from '../../redux/toast';
 
 import { differs } from './differs';
 
-const SCHEMA = settingsSchema.omit({ tagKeywords: true, lostReasons: true });
+const SCHEMA = settingsSchema.omit({ tagKeywords: true, lostReasons: true, checklistHidden: true });
 
 export function SettingsScreen() {
   const { t } = useTranslation();
