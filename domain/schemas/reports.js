@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { day, id, oneOf, pageQuery, text } from './fields.js';
 
+const recentDay = day.refine((value) => value >= '1900', 'Enter a date from 1900 on');
+
 export const dayRange = z
-  .object({ from: day, to: day })
+  .object({ from: recentDay, to: recentDay })
   .refine(({ from, to }) => from <= to, { path: ['to'], error: 'The end must not be before the start' });
 
 export const reportQuery = dayRange.safeExtend({

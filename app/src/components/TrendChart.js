@@ -52,7 +52,11 @@ export function TrendChart({ series, valueKey = 'count', tone = 'blue', label, f
 
   return (
     <View>
-      <View style={styles.frame} onLayout={({ nativeEvent: { layout } }) => layout.width && setWidth(layout.width)}>
+      <View
+        testID="trend-chart"
+        style={styles.frame}
+        onLayout={({ nativeEvent: { layout } }) => layout.width && setWidth(layout.width)}
+      >
         {failure && (
           <Text variant="caption" center>
             {t('chart.failed')}

@@ -7,6 +7,7 @@ const ARTICLE = {
   allowedTags: ['p', 'br', 'h2', 'h3', 'strong', 'em', 'u', 'ul', 'ol', 'li', 'blockquote', 'a'],
   allowedAttributes: { a: ['href', 'target', 'rel'] },
   allowedSchemes: ['http', 'https', 'mailto', 'tel'],
+  nestingLimit: 20,
   transformTags: {
     // The page's own title is its one top heading.
     h1: 'h2',

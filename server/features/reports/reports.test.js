@@ -179,7 +179,7 @@ test('rides and drives count once signed for, and satisfaction averages their qu
   assert.deepEqual([countsOf(ratings), ratings.measures.ratings.amount / ratings.total], [{ 3: 1, 5: 1 }, 4]);
 });
 
-test('an export of leads imports again with the same name, phone and notes', async () => {
+test('an export of leads imports again with the same name, phone and notes, and not as walk-ins', async () => {
   const { consultant, manager } = await world.addStore();
   const customers = [
     { name: '=HYPERLINK("http://example.com")', phone: '+442079460958', notes: '-10%, "soon"\nor later' },
@@ -197,5 +197,6 @@ test('an export of leads imports again with the same name, phone and notes', asy
       rows.map(({ name, phone, notes }) => ({ name, phone, notes })),
       customers,
     );
+    assert.equal((await read(importer, 'reception')).total, 0);
   }
 });
