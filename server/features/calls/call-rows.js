@@ -19,6 +19,13 @@ export const isPending = sql`robot_calls.result = 'pending'`;
 export const isReady = sql`robot_calls.state = 'waiting' and robot_calls.due_at is null`;
 export const placeOfCall = sql`coalesce(robot_calls.store_id::text, 'pool')`;
 
+/**
+ * Whether a call of the `leads` row in hand meets the condition. Unlike `exists`, a subquery with a limit is always one
+ * index look-up, even when a burst of leads has outrun the planner's statistics.
+ */
+export const hasCall = (condition) =>
+  sql`(select true from robot_calls where lead_id = leads.id and (${condition}) limit 1) is not null`;
+
 /** Tells open consoles and lead screens, and lets the next calls go out. */
 export function callsChanged(tx, calls) {
   if (calls.length === 0) return;

@@ -2,12 +2,15 @@ import { ROBOT_RESULTS } from '../../../domain/schemas/calls.js';
 import { indexBy } from '../../platform/collections.js';
 import { cachedConfiguration } from '../../platform/database/configuration.js';
 import { isAny } from '../../platform/database/rows.js';
-import { sharedCommit } from '../../platform/database/shared-commit.js';
+import { transact } from '../../platform/database/transaction.js';
 import { invalid, notFound, unauthorized } from '../../platform/errors.js';
+import { onePer, shareRuns } from '../../platform/shared-runs.js';
 import { isSignedWith } from '../../platform/signatures.js';
 import { takePhoneResults } from './phone-calls.js';
 import { takeRobotResults } from './results.js';
 import { takeSmsResults } from './sms.js';
+
+const REPORTS_A_COMMIT = 200;
 
 const KINDS = [
   { table: 'robotCalls', results: ROBOT_RESULTS, take: takeRobotResults },
@@ -41,13 +44,15 @@ async function takeReports(tx, reports) {
   return reports.map((report) => (verdicts.has(report) ? verdicts.get(report) : notFound('call')));
 }
 
-const submitReport = sharedCommit(takeReports);
+const committerOf = onePer((db) =>
+  shareRuns((reports) => transact(db, (tx) => takeReports(tx, reports)), { most: REPORTS_A_COMMIT }),
+);
 
 export async function receiveCallback({ db }, { params, rawBody, headers, body }) {
   const provider = (await loadSecrets(db)).get(params.id);
   if (!provider || !isSignedWith(provider.secret, rawBody, headers))
     throw unauthorized('The signature is wrong or stale');
-  const refusal = await submitReport(db, { ...body, packageId: provider.id });
+  const refusal = await committerOf(db)({ ...body, packageId: provider.id });
   if (refusal) throw refusal;
   return {};
 }

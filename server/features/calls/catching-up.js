@@ -9,16 +9,16 @@ import { wakeJob } from '../../platform/scheduler.js';
 import { isOnDoNotCallList } from '../leads/queries.js';
 import { packagesInService } from '../packages/in-service.js';
 import { loadRulebook } from '../rules/rulebook.js';
-import { isPending, PLACE_CALLS } from './call-rows.js';
+import { hasCall, isPending, PLACE_CALLS } from './call-rows.js';
 import { queueCalls } from './queue.js';
 
-const BATCH_SIZE = 2000;
+const BATCH_SIZE = 5000;
 // A lead that was being saved while the package was, and so missed it, is found by a later look.
 const KEEP_LOOKING_MS = 10_000;
 
-const isDealtWith = sql`exists (
-  select from robot_calls where lead_id = leads.id
-  and (${isPending} or (reason in ('gave_up', 'by_person') and finished_at >= leads.status_since)))`;
+const isDealtWith = hasCall(
+  sql`${isPending} or (reason in ('gave_up', 'by_person') and finished_at >= leads.status_since)`,
+);
 
 function uncalledLeads(tx, { settings, sources }, storeId) {
   const calledSources = idsOf([...sources.values()].filter(isCalledUnasked));

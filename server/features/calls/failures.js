@@ -6,9 +6,7 @@ import { recordEvents } from '../../platform/events.js';
 import { retryDelayMs } from '../../platform/outbound.js';
 import { callsChanged, insertCalls, ROBOT } from './call-rows.js';
 
-const LONGEST_RETRY_GAP_MS = 5 * MINUTE;
-
-export const nextTryAt = (failures) => after(clock.now(), retryDelayMs(failures, LONGEST_RETRY_GAP_MS));
+export const nextTryAt = (failures, longestGapMs = MINUTE) => after(clock.now(), retryDelayMs(failures, longestGapMs));
 
 const isLastTry = (call) => call.earlierFailures + 1 >= FAILURE_LIMIT;
 

@@ -8,7 +8,7 @@ import { loadNetwork } from '../accounts/network.js';
 import { changeLeads } from '../leads/lead-batch.js';
 import { phonesOf } from '../leads/lead-rows.js';
 import { isOnDoNotCallList, nameFrom, readLead } from '../leads/queries.js';
-import { isPending } from './call-rows.js';
+import { hasCall, isPending } from './call-rows.js';
 import { loadRobotState } from './console.js';
 import { stopCalling } from './do-not-call.js';
 import { applyFindings } from './findings.js';
@@ -26,7 +26,7 @@ export async function awaitingManualCall(db, caller, robot) {
     : sql`refusals < ${REFUSALS_BEFORE_MANUAL}`;
   return whereGiven(db.selectFrom('leads'), { storeId: caller.storeId })
     .where(isAny('status', ['cleansing', 'recalled']))
-    .where(sql`not exists (select from robot_calls where lead_id = leads.id and ${isPending} and ${robotHasIt})`)
+    .where(sql`not ${hasCall(sql`${isPending} and ${robotHasIt}`)}`)
     .where(
       sql`(unreachable_count = 0 or not exists (
         select from events where lead_id = leads.id and type = 'lead.cleansed' and at > ${triedSince}))`,

@@ -1,4 +1,4 @@
-import { after } from '../../../domain/calendar.js';
+import { after, MINUTE } from '../../../domain/calendar.js';
 import { smsLeft } from '../../../domain/packages.js';
 import { clock } from '../../platform/clock.js';
 import { idsOf } from '../../platform/collections.js';
@@ -20,6 +20,7 @@ const SEND_MESSAGES = 'send-sms';
 const BATCH_SIZE = 100;
 /** With growing gaps, about an hour. */
 const TRIES = 18;
+const LONGEST_GAP_MS = 5 * MINUTE;
 const FORGOTTEN = { phone: null, text: null, dueAt: null };
 
 export const canSendSms = async (db, storeId) => (await packagesInService(db, 'sms')).has(storeId);
@@ -104,7 +105,7 @@ async function recordAnswers(tx, outcomes) {
     const { id, tries } = request;
     const message = tx.updateTable('smsMessages').where('id', '=', id).where('state', '=', 'waiting');
     if (ok) await message.set({ state: 'sent', ...FORGOTTEN }).execute();
-    else if (tries < TRIES) await message.set({ refusals: tries, dueAt: nextTryAt(tries) }).execute();
+    else if (tries < TRIES) await message.set({ refusals: tries, dueAt: nextTryAt(tries, LONGEST_GAP_MS) }).execute();
     else await failMessages(tx, [id]);
   }
   await noteProviderHealth(tx, outcomes);

@@ -17,7 +17,7 @@ const total = (packages, field) => packages.reduce((sum, bought) => sum + bought
  * fewer seats the latest comers are not `covered`.
  */
 export async function loadSeats(db, storeId) {
-  const packages = (await packagesInService(db, 'workNumber')).get(storeId) ?? [];
+  const packages = (await packagesInService(db, 'seats')).get(storeId) ?? [];
   const bought = { seats: total(packages, 'seats'), numbers: total(packages, 'numbers') };
   const rows = await db
     .selectFrom('workSeats')
@@ -44,7 +44,7 @@ function storeAskedFor(caller, storeId = caller.storeId) {
 export async function readServices(db, caller, query) {
   const storeId = storeAskedFor(caller, query.storeId);
   const has = async (service) => (await packagesInService(db, service)).has(storeId);
-  const seat = caller.storeId && seatOf(await loadSeats(db, caller.storeId), caller);
+  const seat = (await has('workNumber')) ? seatOf(await loadSeats(db, storeId), caller) : null;
   return { robot: await has('robot'), sms: await has('sms'), workNumber: seat?.number ?? null };
 }
 
@@ -68,7 +68,7 @@ export async function giveSeat(tx, caller, userId, fields) {
   const number = await readPhone(tx, 'number', fields.number);
   const staffPhone = await readPhone(tx, 'staffPhone', fields.staffPhone);
   const { packages, bought, seats } = await loadSeats(tx, storeId);
-  if (packages.length === 0) throw noPackage('workNumber');
+  if (packages.length === 0) throw noPackage('seats');
 
   const others = seats.filter((seat) => seat.userId !== userId);
   if (others.length >= bought.seats) throw conflict('no_free_seat', 'Every seat in the package is taken');

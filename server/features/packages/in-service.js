@@ -9,6 +9,7 @@ import { loadNetwork } from '../accounts/network.js';
 const SERVICES = {
   robot: { name: 'robot', isIn: (bought) => bought.kind === 'robot' && bought.seats > 0 && minutesLeft(bought) > 0 },
   workNumber: { name: 'work number', isIn: (bought) => bought.kind === 'work_number' && minutesLeft(bought) > 0 },
+  seats: { name: 'work number', isIn: (bought) => bought.kind === 'work_number' },
   sms: { name: 'SMS', isIn: (bought) => bought.kind === 'work_number' && smsLeft(bought) > 0 },
 };
 
@@ -35,7 +36,7 @@ const loadOffers = cachedConfiguration(async (db) => {
 });
 
 /**
- * The packages that can give a service (`robot`, `workNumber` or `sms`) today, by store id; the pool's are under null.
+ * The packages that can give a service (`robot`, `workNumber`, `seats` or `sms`) today, by store id; the pool's are under null.
  * Each store's are in the order that they expire.
  */
 export async function packagesInService(db, service) {

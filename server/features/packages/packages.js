@@ -95,4 +95,3 @@ export async function testConnection({ db, outbound, config }, id) {
   if (answer.ok) await transact(db, (tx) => noteProviderHealth(tx, [{ request, ...answer }]));
   return { ok: answer.ok, status: answer.status, fault: answer.ok ? null : faultOf(answer), milliseconds };
 }
-export { packagesInService as usablePackages } from './in-service.js';

@@ -1,5 +1,5 @@
 import { openURL } from 'expo-linking';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CALL_RESULTS } from '../../../../domain/lifecycle';
@@ -14,9 +14,11 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { layout } from '../../constants/theme';
 import { useRecordManualCall } from '../../redux/endpoints/calls';
-import { useToast } from '../../redux/toast';
 import { useFormat } from '../../utils/useFormat';
 import { LeadBadges } from '../Leads/LeadBadges';
+
+// The next lead's buttons appear under the same thumb, and a double tap must not judge that lead too.
+const DOUBLE_TAP_MS = 400;
 
 function Customer({ lead }) {
   const { t } = useTranslation();
@@ -55,21 +57,23 @@ function Customer({ lead }) {
   );
 }
 
-/** One lead, and the four results under the thumb. `onDone` is called when it has been recorded or skipped. */
-export function ManualCall({ lead, subtitle, onDone }) {
+/** One lead, and the four results under the thumb. `onDone` gets what became of it, or null if it was skipped. */
+export function ManualCall({ lead, subtitle, onDone, children }) {
   const { t } = useTranslation();
-  const toast = useToast();
   const record = useRecordManualCall();
   const [heard, setHeard] = useState({ note: '', storeContacted: null, doNotCall: false });
-  const [isSaving, setSaving] = useState(false);
+  const [isHeld, setHeld] = useState(true);
+  useEffect(() => {
+    const hold = setTimeout(setHeld, DOUBLE_TAP_MS, false);
+    return () => clearTimeout(hold);
+  }, []);
   const hear = (field) => (value) => setHeard({ ...heard, [field]: value });
 
   async function save(result) {
-    setSaving(true);
-    const { status, storeName } = await record({ leadId: lead.id, result, ...heard }).finally(() => setSaving(false));
+    setHeld(true);
+    const { status, storeName } = await record({ leadId: lead.id, result, ...heard }).finally(() => setHeld(false));
     const outcome = status === 'valid' && storeName ? 'atStore' : 'saved';
-    toast(t(`manualCleansing.${outcome}`, { name: lead.name, storeName, result: t(`callResults.${result}`) }));
-    onDone();
+    onDone(t(`manualCleansing.${outcome}`, { name: lead.name, storeName, result: t(`callResults.${result}`) }));
   }
 
   const results = [CALL_RESULTS.slice(0, 2), CALL_RESULTS.slice(2)].map((pair) => (
@@ -79,7 +83,7 @@ export function ManualCall({ lead, subtitle, onDone }) {
           <Button
             kind={result === 'reachable_interested' ? 'primary' : 'outline'}
             title={t(`manualCleansing.result.${result}`)}
-            disabled={isSaving}
+            disabled={isHeld}
             onPress={() => save(result)}
           />
         </View>
@@ -96,10 +100,11 @@ export function ManualCall({ lead, subtitle, onDone }) {
     <Screen
       title={t('screens.ManualCleansing')}
       subtitle={subtitle}
-      actions={<Button kind="link" title={t('manualCleansing.skip')} onPress={onDone} />}
+      actions={<Button kind="link" title={t('manualCleansing.skip')} onPress={() => onDone(null)} />}
       footer={results}
       scroll
     >
+      {children}
       <Customer lead={lead} />
       <Card>
         {lead.status === 'recalled' && (

@@ -1,10 +1,9 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { dayOf, shiftDay } from '../../../../domain/calendar';
 import { PACKAGE_KINDS, packageSchema, PAYERS } from '../../../../domain/schemas/packages';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { CopyBox } from '../../components/CopyBox';
 import { ChipsField, PickerField, ToggleField } from '../../components/form/ChoiceFields';
 import { DateField } from '../../components/form/DateFields';
 import { EditSheet } from '../../components/form/EditSheet';
@@ -12,10 +11,8 @@ import { NumberField, TextField } from '../../components/form/TextFields';
 import { useSaveForm } from '../../components/form/useSaveForm';
 import { optionsOf } from '../../components/Picker';
 import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
 import { useStores } from '../../redux/endpoints/accounts';
 import { useAddPackage, useChangePackage } from '../../redux/endpoints/calls';
-import { useToast } from '../../redux/toast';
 import { useFormat } from '../../utils/useFormat';
 
 const newPackage = (today) => ({
@@ -75,8 +72,6 @@ export function PackageSheet({ bought, onSaved, onClose }) {
 
 export function SecretSheet({ secret, onClose }) {
   const { t } = useTranslation();
-  const toast = useToast();
-  const copy = () => setStringAsync(secret).then(() => toast(t('packages.secret.copied')));
   return (
     <Sheet
       title={t('packages.secret.title')}
@@ -84,12 +79,7 @@ export function SecretSheet({ secret, onClose }) {
       footer={<Button large title={t('common.done')} onPress={onClose} />}
     >
       <Banner tone="orange" icon="key-outline" text={t('packages.secret.once')} />
-      <Card>
-        <Text variant="strong" selectable testID="secret">
-          {secret}
-        </Text>
-        <Button kind="outline" icon="copy-outline" title={t('packages.secret.copy')} onPress={copy} />
-      </Card>
+      <CopyBox label={t('packages.secret.label')} text={secret} />
     </Sheet>
   );
 }
