@@ -74,7 +74,7 @@ function RatingRuleFields({ form }) {
         {({ value, onChange }) => (
           <Picker
             label={t('rules.field.field')}
-            options={RATING_FIELDS.map((each) => ({ value: each, label: t(`leads.field.${each}`) }))}
+            options={RATING_FIELDS.map((each) => ({ value: each, label: t(`rules.subject.${each}`) }))}
             value={value}
             onChange={(chosen) => chooseField(chosen, onChange)}
           />

@@ -8,7 +8,7 @@ export const nameIn = (records, id) => records.find((record) => record.id === id
 /** "Budget is at least 30000". */
 export function describeRatingRule({ field, condition }, t) {
   const { operator, value } = splitCondition(condition);
-  return [t(`leads.field.${field}`), t(`rules.operator.${operator}`), value].join(' ').trim();
+  return [t(`rules.subject.${field}`), t(`rules.operator.${operator}`), value].join(' ').trim();
 }
 
 /** "North · Website": the leads that a dispatch rule takes. */
