@@ -11,7 +11,14 @@ import { identityOf, isErased, leadsOfCustomer } from './customer.js';
 const ERASED = 'Erased';
 const NOBODY = {
   name: 'Erased customer',
-  ...{ phone: null, otherPhones: [], email: null, notes: null, budget: null, region: null, tags: [], consent: false },
+  phone: null,
+  otherPhones: [],
+  email: null,
+  notes: null,
+  budget: null,
+  region: null,
+  tags: [],
+  consent: false,
 };
 
 /** Keys of event data whose text the product chose, and that reports count by. Any other text goes. */

@@ -36,11 +36,9 @@ function nameOf(text, values) {
   return statementNames.set(text, `s${statementNames.size}`).get(text);
 }
 
-/** The driver reports a lost connection with no code. This gives it PostgreSQL's own. */
-function withCode(error) {
-  if (!error.severity && /connect/i.test(error.message)) error.code = '08006';
-  return error;
-}
+/** Gives an error PostgreSQL's code for a failed connection, which the driver leaves out. */
+const asLostConnection = (error) => Object.assign(error, { code: '08006' });
+const withCode = (error) => (!error.severity && /connect/i.test(error.message) ? asLostConnection(error) : error);
 
 function asConnection(client) {
   let plannedAt = Date.now();
@@ -76,7 +74,7 @@ function asKyselyPool(pool) {
         return connections.get(client);
       } catch (error) {
         client?.release(true);
-        throw withCode(error);
+        throw asLostConnection(error);
       }
     },
   };

@@ -4,9 +4,15 @@ import { toColumn } from './dialect.js';
 /** The records as one JSON parameter that the table's own row type decodes, so any number of them is one statement. */
 function recordset(table, records, fields) {
   const columns = fields.map(toColumn);
+  // A batch's rows share a few Date objects, and writing one out is slow.
+  const times = new Map();
+  const textOf = (time) => times.get(time) ?? times.set(time, time.toJSON()).get(time);
   const rows = records.map((record) => {
     const row = {};
-    for (const [index, field] of fields.entries()) row[columns[index]] = record[field] ?? undefined;
+    for (let index = 0; index < fields.length; index += 1) {
+      const value = record[fields[index]];
+      if (value !== null && value !== undefined) row[columns[index]] = value instanceof Date ? textOf(value) : value;
+    }
     return row;
   });
   return sql`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(rows)}::json)`;
