@@ -90,9 +90,9 @@ const selectCampaigns = (db) =>
       countLines(sql`(kind = 'redeemed')::int - (kind in ('freed', 'reversed'))::int`).as('redeemed'),
     ]);
 
-function presentCampaign(campaign, { dayIn, stores }) {
+function presentCampaign(campaign, { dayIn, storeNamesOf }) {
   const state = campaign.single && campaign.redeemed > 0 ? 'used' : couponState(campaign, dayIn(null));
-  return { ...campaign, state, storeNames: campaign.storeIds.map((id) => stores.get(id).name) };
+  return { ...campaign, state, storeNames: storeNamesOf(campaign) };
 }
 
 export async function listCampaigns(db, query) {

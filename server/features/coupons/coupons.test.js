@@ -332,6 +332,18 @@ describe('giving a coupon to a customer', () => {
     assert.ok(provider.requests.at(-1).text.endsWith(coupon.link));
   });
 
+  test('erasing the customer ends the link and drops the reasons, and the amounts stay', async () => {
+    const order = await addOrder(world, store);
+    const { body: coupon } = await give(consultant, { id: order.leadId }, await addCampaign(world, { use: 'staff' }));
+    await redeem(consultant, coupon.code, order);
+    await manager.post(`/orders/${order.id}/coupon/reverse`, { reason: 'Mrs Okafor wants to keep it' });
+    await manager.post(`/orders/${order.id}/cancel`, { reason: 'Changed their mind' });
+    await admin.post(`/leads/${order.leadId}/customer/erase`);
+
+    assert.equal((await open(coupon)).status, 404);
+    assert.deepEqual(pick((await linesOf(coupon.code)).at(-1), ['amount', 'reason']), { amount: -500, reason: null });
+  });
+
   test('it follows its customer through a merge', async () => {
     const survivor = await world.addLead(consultant);
     const absorbed = await world.addLead(rival.consultant, { phone: survivor.phone });

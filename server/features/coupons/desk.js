@@ -34,10 +34,10 @@ const readOrder = async (db, caller, id) =>
 
 /** A coupon as it stands today in a store: by default, the caller's. */
 export async function describeCoupon(db, caller, coupon, storeId = caller.storeId) {
-  const { dayIn, stores } = await loadToday(db);
+  const { dayIn, storeNamesOf } = await loadToday(db);
   return {
     ...presentCoupon(coupon, dayIn(storeId)),
-    storeNames: coupon.storeIds.map((id) => stores.get(id).name),
+    storeNames: storeNamesOf(coupon),
     redemption: coupon.redeemedOrderId && (await useOf(db, caller, coupon)),
   };
 }

@@ -22,7 +22,8 @@ const isWorthKeeping = (coupon, day) => isLive(couponState(coupon, day));
 /** What the customer holds, and the campaigns from which they could be given a coupon. */
 export async function couponsOfLead(db, caller, leadId, publicUrl) {
   const lead = await readLead(db, caller, leadId);
-  const day = (await loadToday(db)).dayIn(lead.storeId);
+  const { dayIn, storeNamesOf } = await loadToday(db);
+  const day = dayIn(lead.storeId);
   const held = await selectCoupons(db).where('leadId', '=', lead.id).orderBy('coupons.id', 'desc').execute();
   const stocked = await db
     .selectFrom('couponCampaigns')
@@ -34,7 +35,7 @@ export async function couponsOfLead(db, caller, leadId, publicUrl) {
     .execute();
   const holdsOneOf = ({ id }) => held.some((coupon) => coupon.campaignId === id && isWorthKeeping(coupon, day));
   return {
-    held: held.map((coupon) => presentIssued(coupon, day, publicUrl)),
+    held: held.map((coupon) => ({ ...presentIssued(coupon, day, publicUrl), storeNames: storeNamesOf(coupon) })),
     campaigns: stocked.filter(
       (campaign) => (!lead.storeId || isForStore(campaign, lead.storeId)) && !holdsOneOf(campaign),
     ),

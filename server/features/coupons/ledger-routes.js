@@ -12,19 +12,17 @@ const LONGEST_PERIOD_DAYS = 5 * 366;
 
 const narrowing = z.object({ campaignId: id, storeId: id, format: oneOf(SPREADSHEET_FORMATS) }).partial();
 
-const ledgerQuery = pageQuery.extend({
-  ...narrowing.shape,
-  ...z
-    .object({
-      from: day,
-      to: day,
-      kind: oneOf(['issued', 'redeemed', 'freed', 'reversed', 'delivered', 'voided']),
-      couponId: id,
-      orderId: id,
-      q: text(100),
-    })
-    .partial().shape,
-});
+const ledgerQuery = narrowing
+  .extend({
+    from: day,
+    to: day,
+    kind: oneOf(['issued', 'redeemed', 'freed', 'reversed', 'delivered', 'voided']),
+    couponId: id,
+    orderId: id,
+    q: text(100),
+  })
+  .partial()
+  .extend(pageQuery.shape);
 
 const settlementQuery = narrowing
   .extend({ from: day, to: day })

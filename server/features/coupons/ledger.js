@@ -8,8 +8,19 @@ import { toWatchers } from '../notices/audiences.js';
 import { withCodeFrom } from './coupon-rows.js';
 
 const FIELDS = [
-  ...['kind', 'at', 'day', 'actorId', 'campaignId', 'couponId', 'orderId', 'storeId', 'ownerId'],
-  ...['amount', 'funded', 'owed', 'reason'],
+  'kind',
+  'at',
+  'day',
+  'actorId',
+  'campaignId',
+  'couponId',
+  'orderId',
+  'storeId',
+  'ownerId',
+  'amount',
+  'funded',
+  'owed',
+  'reason',
 ];
 
 /** The ledger's only writer. Each line needs `kind`, `actor` and `campaignId`; it counts for its `storeId` and `ownerId`. */

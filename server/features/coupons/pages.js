@@ -27,16 +27,19 @@ const sheets = new Eta({ views: fileURLToPath(new URL('pages', import.meta.url))
 const drawQr = (code) => QRCode.toString(code, { type: 'svg', errorCorrectionLevel: 'Q' });
 
 /** The terms as a customer reads them. */
-function inWords({ value, validFrom, validTo, storeIds, models, minimumTotal }, { settings, stores }) {
+function inWords(terms, { settings, storeNamesOf }) {
+  const { value, validFrom, validTo, models, minimumTotal } = terms;
   const locale = `en-${settings.country}`;
   const money = (amount) => formatMoney(amount, settings.currency, locale);
   const day = (date) => new Date(date).toLocaleDateString(locale, { dateStyle: 'medium', timeZone: 'UTC' });
   return {
     title: `${money(value)} off`,
+    firstDay: day(validFrom),
+    lastDay: day(validTo),
     dates: `${day(validFrom)} – ${day(validTo)}`,
     models: models.join(', '),
     minimum: minimumTotal > 0 && money(minimumTotal),
-    stores: storeIds.map((id) => stores.get(id).name),
+    stores: storeNamesOf(terms),
   };
 }
 
