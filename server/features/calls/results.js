@@ -12,6 +12,7 @@ import { callsChanged, cancelCalls, ROBOT } from './call-rows.js';
 import { stopCalling } from './do-not-call.js';
 import { failCalls } from './failures.js';
 import { applyFindings } from './findings.js';
+import { queueCalls } from './queue.js';
 
 /** Locks each report's lead and then its call, and leaves out the calls that have been reported on before. */
 async function lockUnreported(batch, reports) {
@@ -52,8 +53,27 @@ async function closeLines(tx, reports) {
   );
 }
 
+/**
+ * The "not reached" reports on calls that were asked for before the lead's first one came in. Only a provider's silence
+ * puts two calls so close together, so they count as one attempt.
+ */
+async function findOverlaps(tx, reports) {
+  const second = reports.filter(({ lead, result }) => result === 'unreachable' && lead.unreachableCount > 0);
+  if (second.length === 0) return [];
+  const earlier = await tx
+    .selectFrom('robotCalls')
+    .select(['leadId', 'finishedAt'])
+    .where(isAny('leadId', idsOf(second.map(({ lead }) => lead))))
+    .where('result', '=', 'unreachable')
+    .execute();
+  return second.filter(({ call }) =>
+    earlier.some(({ leadId, finishedAt }) => leadId === call.leadId && finishedAt > call.requestedAt),
+  );
+}
+
 async function applyResults(batch, reports) {
   const { tx, now } = batch;
+  const overlaps = await findOverlaps(tx, reports);
   const finished = reports.map(({ call, result, summary }) => {
     return { id: call.id, state: 'finished', result, transcriptSummary: summary, finishedAt: now };
   });
@@ -65,7 +85,14 @@ async function applyResults(batch, reports) {
     'dueAt',
     'reason',
   ]);
-  await applyFindings(batch, reports);
+  await applyFindings(
+    batch,
+    reports.filter((report) => !overlaps.includes(report)),
+  );
+  await queueCalls(
+    tx,
+    overlaps.map(({ lead }) => lead),
+  );
 
   push(
     tx,

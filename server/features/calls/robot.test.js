@@ -216,6 +216,18 @@ test('five failed or silent calls leave the lead to a person, and a late result 
   assert.equal((await read(lead)).status, 'valid');
 });
 
+test("two calls that only the provider's silence put close together count as one attempt", async () => {
+  const lead = await calledLead();
+  await world.pass(30 * MINUTE);
+  await world.pass(MINUTE);
+  for (const request of provider.requests) await provider.report(request, { result: 'unreachable' });
+  assert.deepEqual([provider.requests.length, (await read(lead)).status], [2, 'cleansing']);
+
+  await world.pass(4 * HOUR);
+  await provider.report(provider.requests[2], { result: 'unreachable' });
+  assert.equal((await read(lead)).status, 'invalid');
+});
+
 test('a result never overrules a later decision by a person, but its minutes are billed', async () => {
   const lead = await calledLead();
   await admin.post('/manual-calls', { leadId: lead.id, result: 'unreachable' });

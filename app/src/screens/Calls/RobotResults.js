@@ -19,7 +19,12 @@ function SourceResults({ source: { sourceName, calls, results } }) {
   const parts = Object.entries(results).filter(([, count]) => count > 0);
   return (
     <View style={layout.tight}>
-      <Fact label={sourceName} value={t('robot.calls', { count: calls })} strong />
+      <View style={layout.row}>
+        <Text variant="heading" style={layout.grow}>
+          {sourceName}
+        </Text>
+        <Text variant="strong">{t('robot.calls', { count: calls })}</Text>
+      </View>
       <View style={styles.bar} aria-hidden>
         {parts.map(([result, count]) => (
           <View
