@@ -1,11 +1,13 @@
+const ITEMS_A_RUN = 200;
+
 /**
- * Lets concurrent callers share one run. `join(item)` starts at once while a lane is free; otherwise its item waits and
- * goes with the others into the next `run(items)`, which answers a result for each. A run always starts after its
+ * Lets concurrent callers share one run. `join(item)` waits for the run under way, if any, and
+ * goes with the other items into the next `run(items)`, which answers a result for each. A run always starts after its
  * callers arrived, so none is given a stale answer.
  */
-export function shareRuns(run, { lanes = 1, most = Infinity } = {}) {
+export function shareRuns(run) {
   const waiting = [];
-  let busy = 0;
+  let isBusy = false;
 
   async function settle(group) {
     try {
@@ -19,19 +21,19 @@ export function shareRuns(run, { lanes = 1, most = Infinity } = {}) {
   }
 
   async function work() {
-    busy += 1;
+    isBusy = true;
     while (waiting.length > 0) {
       // The embedded database answers without yielding, so requests that have arrived get their turn to join here.
       await new Promise(setImmediate);
-      if (waiting.length > 0) await settle(waiting.splice(0, most));
+      await settle(waiting.splice(0, ITEMS_A_RUN));
     }
-    busy -= 1;
+    isBusy = false;
   }
 
   return (item) =>
     new Promise((resolve, reject) => {
       waiting.push({ item, resolve, reject });
-      if (busy < lanes) work();
+      if (!isBusy) work();
     });
 }
 

@@ -20,15 +20,14 @@ export async function forgetErasedCustomers(tx, events) {
   const mentionThem = (text) =>
     sql`(${mentions(words, sql`lower(${text})`)} or ${mentions(digits, sql`regexp_replace(${text}, '[-() .]', '', 'g')`)})`;
 
-  const blanked = tx.updateTable('submissions').set({ ...NO_CONTENT, reason: null });
-  await blanked
-    .where(
-      isAny(
-        'leadId',
-        events.map(({ leadId }) => leadId),
-      ),
-    )
-    .execute();
+  const theirs = isAny(
+    'leadId',
+    events.map(({ leadId }) => leadId),
+  );
+  const externalId = sql`case when not ${mentionThem(sql`external_id`)} then external_id end`;
+  await tx.updateTable('webhookDeliveries').set({ externalId }).where(theirs).execute();
+  const blanked = tx.updateTable('submissions').set({ ...NO_CONTENT, reason: null, externalId });
+  await blanked.where(theirs).execute();
   await blanked
     .where('outcome', '=', 'rejected')
     .where(mentionThem(sql`concat(fields, original)`))

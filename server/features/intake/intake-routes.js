@@ -17,7 +17,7 @@ import { commitLeads, senderOf, submitLeads } from './submissions.js';
 
 const LEADS_URL = '/intake/leads';
 const DOCUMENT_TYPES = ['application/xml', 'text/xml', 'text/plain', 'message/rfc822'];
-const paused = (status) => new Refusal(status, 'paused', 'This integration is paused');
+const paused = () => new Refusal(403, 'paused', 'This integration is paused');
 
 /** Lets routes take documents as bytes, and logs a body that is not the JSON it claims to be. */
 export function acceptDocuments(scope, { db }) {
@@ -46,7 +46,7 @@ function submissionsIn({ body, headers }) {
 
 async function takeLeads({ db }, request) {
   const { caller, headers } = request;
-  if (caller.paused) throw paused(403);
+  if (caller.paused) throw paused();
   const submissions = await submissionsIn(request);
   if (!headers['idempotency-key']) return { results: await commitLeads(db, caller, submissions) };
   return {
@@ -54,11 +54,11 @@ async function takeLeads({ db }, request) {
   };
 }
 
-async function takeGoogleLead({ db }, { body, rawBody }) {
+async function takeGoogleLead({ db }, { body, rawBody }, reply) {
   const integration = typeof body?.google_key === 'string' && (await authenticateIntegration(db, body.google_key));
   if (!integration) throw unauthorized('google_key is not the key of an integration');
   // Google sends again after a 5xx, but never after a 4xx.
-  if (integration.paused) throw paused(503);
+  if (integration.paused) return reply.code(503).send(paused().toJSON());
   await commitLeads(db, integration, [readGoogleLead(rawBody)]);
   return {};
 }
@@ -105,7 +105,7 @@ export const intakeRoutes = [
       at: instant.optional(),
     }),
     write(tx, { caller, params, body }) {
-      if (caller.paused) throw paused(403);
+      if (caller.paused) throw paused();
       return applyReport(tx, caller, params.externalId, body);
     },
   },

@@ -254,6 +254,18 @@ test("a source's account adds up, follows its leads, and takes in a corrected re
   assert.deepEqual(await account(), { ...counts, created: 3, rejected: 0 });
 });
 
+test('erasing a customer empties their submissions, rejected ones too, and a repeat does not bring them back', async () => {
+  const system = await world.addIntegration();
+  const lead = { externalId: 'ida@example.com', name: 'Ida Wren', phone: newPhone(), email: 'ida@example.com' };
+  const [{ leadId }] = await send(system, [lead, { name: 'Ida Wren', phone: '555' }]);
+  await admin.post(`/leads/${leadId}/customer/erase`);
+
+  const kept = [await admin.list(`/submissions?integrationId=${system.id}`), await system.list('/intake/events')];
+  assert.equal(kept[0].length, 2);
+  assert.doesNotMatch(JSON.stringify(kept), /ida[@ ]/i);
+  assert.equal((await sendOne(system, lead)).outcome, 'repeated');
+});
+
 test('with no id the same content repeats for a day, and a silent integration is flagged', async () => {
   const system = await world.addIntegration();
   const lead = { phone: newPhone() };

@@ -11,7 +11,6 @@ import { forLog } from './storable.js';
 
 const TEST_LEAD = 'A test lead, which creates nothing';
 const SHARED_UP_TO_LEADS = 20;
-const SHARED_COMMITS = { lanes: 2, most: 200 };
 
 export const senderOf = (integration) => ({
   actor: integration,
@@ -86,7 +85,7 @@ const committerOf = onePer((integration) =>
     const all = requests.flatMap(({ submissions }) => submissions);
     const results = await transact(requests[0].db, (tx) => submitLeads(tx, senderOf(integration), all));
     return requests.map(({ submissions }) => results.splice(0, submissions.length));
-  }, SHARED_COMMITS),
+  }),
 );
 
 /** `submitLeads` with a commit of its own. Small requests that arrive together share one, and each is answered after it. */

@@ -7,6 +7,10 @@ import { indexContacts } from './contact-index.js';
 import { contactsOf, leadIdsHolding, lockWhere, phonesOf, POOL } from './lead-rows.js';
 import { addPhones, fillBlanks } from './merging.js';
 
+// A switchboard number that many customers give must not grow one lead without end.
+const MOST_PHONES = 10;
+const MOST_TAGS = 30;
+
 /** Creates a lead in a store, or in the pool, where cleansing starts at once. `how` goes on the timeline. */
 export function createLead(batch, fields, how = {}) {
   const { sources, stores } = batch.rules;
@@ -52,7 +56,8 @@ function leadToJoin(batch, matches, index, storeId) {
 async function joinLead(batch, lead, enquiry, index) {
   if (canMove(lead, 'reopen')) await reopenLeads(batch, [lead], 'enquiry');
   const filled = fillBlanks(lead, enquiry);
-  addPhones(lead, phonesOf(enquiry), index);
+  lead.tags = lead.tags.slice(0, MOST_TAGS);
+  if (phonesOf(lead).length < MOST_PHONES) addPhones(lead, phonesOf(enquiry), index);
   lead.enquiries += 1;
   // A valid lead that no rule matched may match one now that its region is known.
   if (filled.includes('region') && lead.poolReason) lead.dispatchAt = batch.now;
@@ -99,7 +104,10 @@ export async function receiveEnquiries(batch, enquiries, { storeId: givenStoreId
       : createLead(batch, { ...enquiry, storeId }, { submitted: true });
     if (isKnown) await joinLead(batch, lead, enquiry, index);
     else index.add(lead);
-    if (lead.email && lead.email === enquiry.email) byEmail.set(lead.email, distinct([...sharingEmail, lead]));
+    if (lead.email && lead.email === enquiry.email && !sharingEmail.includes(lead)) {
+      sharingEmail.push(lead);
+      byEmail.set(lead.email, sharingEmail);
+    }
     received.push({ lead, outcome: isKnown ? 'merged' : 'created' });
   }
   return received;

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { OUTCOMES } from '../../../../domain/schemas/intake';
 import { Badge } from '../../components/Badge';
 import { RowCard } from '../../components/Card';
@@ -49,13 +50,15 @@ export function SubmissionList({ filters }) {
       <PagedList
         query={useSubmissions({ ...filters, outcome, q })}
         header={
-          <Chips
-            optional
-            label={t('intake.outcomes')}
-            options={OUTCOMES.map((value) => ({ value, label: t(`intake.outcome.${value}`) }))}
-            value={outcome}
-            onChange={setOutcome}
-          />
+          <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+            <Chips
+              optional
+              label={t('intake.outcomes')}
+              options={OUTCOMES.map((value) => ({ value, label: t(`intake.outcome.${value}`) }))}
+              value={outcome}
+              onChange={setOutcome}
+            />
+          </ScrollView>
         }
         empty={
           <Empty

@@ -24,11 +24,23 @@ function textOf(value, field) {
   throw new Unusable(`${field}: Send text`);
 }
 
-const listOf = (value, field, limit) =>
-  (Array.isArray(value) ? value.slice(0, limit) : [value])
-    .flatMap((item) => textOf(item, field).split(/[,;|\n]| \/ /, limit))
-    .map((item) => item.trim())
-    .filter(Boolean);
+const oneLine = (text) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+
+/** A list, or text that holds several values between separators. */
+function listOf(value, field, limit) {
+  const text = Array.isArray(value)
+    ? value
+        .slice(0, limit)
+        .map((item) => textOf(item, field))
+        .join()
+    : textOf(value, field);
+  return text
+    ? text
+        .split(/[,;|\n]| \/ /, limit)
+        .map((item) => item.trim())
+        .filter(Boolean)
+    : [];
+}
 
 function readPhones(fields, country, leaveOut) {
   const main = textOf(fields.phone, 'phone');
@@ -86,10 +98,8 @@ function readUsable(fields, country, lack) {
   const [phone = null, ...otherPhones] = readPhones(fields, country, leaveOut);
   const email = readEmail(fields.email, leaveOut);
   if (!phone && !email) {
-    return {
-      contacts: [],
-      reason: [lack, 'A usable phone number or an email is needed', ...warnings].filter(Boolean).join('. '),
-    };
+    const why = lack ?? (warnings.join('. ') || 'There is no phone or email');
+    return { contacts: [], reason: `${why}. A lead needs a usable phone number or an email` };
   }
 
   const enquiry = {
@@ -105,7 +115,7 @@ function readUsable(fields, country, lack) {
   };
   for (const field in TEXT_LIMITS) {
     const given = textOf(fields[field], field);
-    const text = field === 'notes' ? [given, ...remarks].join('\n').trim() : given.replace(/\s+/g, ' ');
+    const text = field === 'notes' ? [given, ...remarks].join('\n').trim() : oneLine(given);
     if (text.length > TEXT_LIMITS[field]) warnings.push(`${field}: Cut to ${TEXT_LIMITS[field]} characters`);
     enquiry[field] = storable(text.slice(0, TEXT_LIMITS[field])) || null;
   }

@@ -155,7 +155,7 @@ test('a flaw in an optional field is a warning, and staff read the value in the 
 });
 
 test('what cannot make a lead is refused with the field and the cause', () => {
-  assert.match(read({ phone: '000-000-0000' }).reason, /phone number or an email is needed.*000-000-0000/);
+  assert.match(read({ phone: '000-000-0000' }).reason, /000-000-0000.*needs a usable phone number or an email/);
   assert.match(read({ phone: '2.02556E+09', email: 'bo@example.com' }).reason, /phone: .*scientific/);
   assert.match(read({ phone: '2025550143', consent: 'perhaps' }).reason, /^consent/);
   assert.match(read({ phone: '2025550143', name: { first: 'Bo' } }).reason, /^name/);

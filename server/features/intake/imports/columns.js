@@ -13,7 +13,7 @@ export const LEAD_COLUMNS = {
     'phone, phone number, phone no, mobile, mobile phone, mobile number, mobile no, cell, cell phone, cell number, telephone, telephone number, tel, tel no, primary phone, customer phone, contact phone, contact number, phone 1, home phone, work phone, telefon, telefonnummer, handy, teléfono, telefone, telefono, portable, móvil, 手机号, 手机, 手机号码, 电话',
   ),
   otherPhones: names(
-    'other phones, other phone, phone 2, second phone, secondary phone, alternate phone, alt phone, mobile, mobile phone, mobile number, cell, cell phone, home phone, work phone, work phone number, handy',
+    'other phones, other phone, phone, phone 2, second phone, secondary phone, alternate phone, alt phone, mobile, mobile phone, mobile number, cell, cell phone, home phone, work phone, work phone number, handy',
   ),
   email: names(
     'email, email address, customer email, contact email, mail, work email, email adresse, courriel, correo, correo electrónico, 邮箱',
