@@ -5,7 +5,7 @@ const ITEMS_A_RUN = 200;
  * goes with the other items into the next `run(items)`, which answers a result for each. A run always starts after its
  * callers arrived, so none is given a stale answer.
  */
-export function shareRuns(run) {
+export function shareRuns(run, { most = ITEMS_A_RUN } = {}) {
   const waiting = [];
   let isBusy = false;
 
@@ -25,7 +25,7 @@ export function shareRuns(run) {
     while (waiting.length > 0) {
       // The embedded database answers without yielding, so requests that have arrived get their turn to join here.
       await new Promise(setImmediate);
-      await settle(waiting.splice(0, ITEMS_A_RUN));
+      await settle(waiting.splice(0, most));
     }
     isBusy = false;
   }

@@ -23,6 +23,14 @@ const paused = () => new Refusal(403, 'paused', 'This integration is paused');
 export function acceptDocuments(scope, { db }) {
   scope.removeContentTypeParser('text/plain');
   scope.addContentTypeParser(DOCUMENT_TYPES, { parseAs: 'buffer' }, async (_request, bytes) => bytes);
+  // This is what curl claims when it is given no type.
+  scope.addContentTypeParser('application/x-www-form-urlencoded', async () => {
+    throw new Refusal(
+      415,
+      'unsupported_type',
+      'Set Content-Type to application/json, application/xml or message/rfc822',
+    );
+  });
   scope.addHook('onError', async ({ routeOptions, caller, rawBody }, _reply, error) => {
     if (routeOptions.url !== LEADS_URL || error.code !== 'FST_ERR_CTP_INVALID_JSON_BODY' || caller.paused) return;
     await commitLeads(db, caller, [

@@ -1,10 +1,12 @@
 import { hash } from 'node:crypto';
+import { sql } from 'kysely';
 import { DAY } from '../../../domain/calendar.js';
 import { distinct, groupBy } from '../../platform/collections.js';
-import { isAny } from '../../platform/database/rows.js';
 import { POOL } from '../leads/lead-rows.js';
 
 const KEY_LENGTH = 22;
+// Some senders give every lead the same id. A repeat from further back joins its lead as a new enquiry.
+const TURNS_REMEMBERED = 50;
 const keyOf = (text) => hash('sha256', text, 'base64url').slice(0, KEY_LENGTH);
 
 export const keyOfId = (senderId, externalId) => keyOf(`${senderId} id ${externalId}`);
@@ -37,12 +39,11 @@ function repeats(sender, reading, earlier, now) {
  */
 export async function findRepeats(db, sender, readings, now) {
   const keys = readings.map((reading) => (reading.contacts ? repeatKeyOf(sender, reading) : null));
-  const accepted = await db
-    .selectFrom('submissions')
-    .select(['repeatKey', 'turn', 'contacts', 'receivedAt', 'sourceId', 'leadId'])
-    .where(isAny('repeatKey', distinct(keys.filter(Boolean))))
-    .orderBy('turn')
-    .execute();
+  const { rows: accepted } = await sql`
+    select latest.* from unnest(${distinct(keys.filter(Boolean))}::text[]) as wanted (key), lateral (
+      select repeat_key, turn, contacts, received_at, source_id, lead_id from submissions
+      where repeat_key = wanted.key order by turn desc limit ${TURNS_REMEMBERED}
+    ) as latest order by turn`.execute(db);
   const byKey = groupBy(accepted, ({ repeatKey }) => repeatKey);
 
   return readings.map((reading, index) => {
@@ -53,7 +54,7 @@ export async function findRepeats(db, sender, readings, now) {
     if (!reading.enquiry) return {};
     const turn = (history.at(-1)?.turn ?? 0) + 1;
     const claim = { repeatKey, turn, contacts: reading.contacts, receivedAt: now, sourceId: sender.sourceId };
-    byKey.set(repeatKey, [...history, claim]);
+    byKey.set(repeatKey, [...history.slice(1 - TURNS_REMEMBERED), claim]);
     return { claim };
   });
 }

@@ -5,6 +5,7 @@ import { MAX_LEADS, tooManyLeads } from '../limits.js';
 import { decodeEntities, elementsOf, splitProspects, TooDeep } from './prospect-tree.js';
 
 const MAX_PROSPECT_LENGTH = 500_000;
+const MAX_MARKUP = 10_000;
 const MAX_VEHICLES = 20;
 const NAME_PARTS = [['first', 'given'], ['middle'], ['last', 'surname', 'family'], ['suffix']];
 
@@ -102,6 +103,8 @@ function readProspect(xml) {
 function toSubmission(original) {
   const refused = (problem) => ({ format: 'adf', original, fields: {}, problem });
   if (original.length > MAX_PROSPECT_LENGTH) return refused('The prospect is longer than 500,000 characters');
+  if (original.split(/[<&]/, MAX_MARKUP + 2).length > MAX_MARKUP + 1)
+    return refused('The prospect has more than 10,000 tags and entities');
   try {
     return { format: 'adf', original, ...readProspect(original) };
   } catch (error) {

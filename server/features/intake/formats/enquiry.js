@@ -71,7 +71,7 @@ function readEmail(value, leaveOut) {
 }
 
 function readBudget(value, leaveOut) {
-  const text = textOf(value, 'budget');
+  const text = typeof value === 'number' ? String(value) : textOf(value, 'budget');
   if (!text) return null;
   const amount = typeof value === 'number' ? value : parseAmount(text.slice(0, SHOWN_LENGTH));
   return amount >= 0 && amount <= MAX_BUDGET ? amount : leaveOut('budget', text, 'is not one amount');

@@ -39,11 +39,11 @@ const mend = (xml) =>
     return markup === '<' ? '&lt;' : (cdata ?? '').replaceAll('&', '&amp;').replaceAll('<', '&lt;');
   });
 
+const XML_ENTITIES = { '&lt;': '<', '&gt;': '>', '&amp;': '&', '&quot;': '"' };
+
 /** Decodes XML's and HTML's own entities. Those that a document declares are never expanded. */
 export const decodeEntities = (text) =>
-  text.includes('&')
-    ? DomUtils.textContent(parseDocument(text.replace(/&(?!#?\w{1,32};)|</g, (mark) => `&#${mark.charCodeAt(0)};`)))
-    : text;
+  text.replace(/&#?\w{1,32};/g, (entity) => XML_ENTITIES[entity] ?? DomUtils.textContent(parseDocument(entity)));
 
 export class TooDeep extends Error {}
 
