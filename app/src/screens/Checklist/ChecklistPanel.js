@@ -18,7 +18,7 @@ const STEPS = {
   ratingRules: { icon: 'speedometer-outline', screen: 'RatingRules' },
   dispatchRules: { icon: 'navigate-outline', screen: 'DispatchRules' },
   packages: { icon: 'call-outline', screen: 'Packages' },
-  integrations: { icon: 'link-outline', screen: 'Integrations' },
+  integrations: { icon: 'link-outline', screen: 'Intake' },
   prices: { icon: 'pricetags-outline', screen: 'Prices' },
   vehicles: { icon: 'car-outline', screen: 'Inventory' },
   campaigns: { icon: 'ticket-outline', screen: 'Coupons' },
