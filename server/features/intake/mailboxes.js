@@ -34,7 +34,7 @@ async function submissionsIn(client, uid) {
 }
 
 /** Takes in unread messages, and says whether more are waiting. Each is marked read only once its leads are stored. */
-async function collect({ db, outbound }, { host, port, security, account, password, folder }, integration) {
+async function collect({ db, outbound, stopping }, { host, port, security, account, password, folder }, integration) {
   const { ImapFlow } = await import('imapflow');
   const client = new ImapFlow({
     host: await outbound.resolve(host),
@@ -55,6 +55,7 @@ async function collect({ db, outbound }, { host, port, security, account, passwo
     await client.mailboxOpen(folder);
     const unread = (await client.search({ seen: false }, { uid: true })) || [];
     for (const uid of unread.slice(0, MESSAGES_A_POLL)) {
+      if (stopping?.aborted) break;
       await commitLeads(db, integration, await submissionsIn(client, uid));
       if (!(await client.messageFlagsAdd(uid, ['\\Seen'], { uid: true })))
         throw new Error('Messages cannot be marked as read');

@@ -14,7 +14,7 @@ import { useSourceAccounts } from '../../redux/endpoints/intake';
 import { useFormat } from '../../utils/useFormat';
 import { OutcomeTiles } from './OutcomeTiles';
 
-const PERIODS_IN_DAYS = [1, 7, 30, 90];
+const PERIODS_IN_DAYS = [1, 7, 30];
 const STAGE_TONES = { valid: 'teal', dispatched: 'blue', converted: 'green' };
 
 function AccountCard({ account, from }) {

@@ -74,7 +74,11 @@ function readProspect(xml) {
   const vehicles = vehiclesOf(elements);
   const wanted = vehicles.filter(({ isOwned }) => !isOwned);
   const tradeIn = vehicles.find(({ isOwned }) => isOwned);
-  const comments = filled(customer, 'comments').map(({ text }) => text.split(/\r\n?|\n/).map((line) => line.trim()));
+  // Some web forms put the customer's message under the vehicle.
+  const [written = []] = [customer, within('vehicle')]
+    .map((part) => filled(part, 'comments'))
+    .filter(({ length }) => length > 0);
+  const comments = written.map(({ text }) => text.split(/\r\n?|\n/).map((line) => line.trim()));
 
   const fields = {
     externalId: externalIdOf(prospect),

@@ -46,6 +46,12 @@ test('a trade-in is not the wanted model, and earns its tag', () => {
   assert.deepEqual([model, budget, tags, externalId], ['Aster', 35_000, ['trade-in'], undefined]);
 });
 
+test("the vehicle's comments are the notes only where the customer has none", () => {
+  const before = '<vehicle><comments>In blue?</comments></vehicle>';
+  assert.equal(fieldsOf(adf({ before })).notes, 'In blue?');
+  assert.equal(fieldsOf(adf({ before, after: '<comments>Call me</comments>' })).notes, 'Call me');
+});
+
 const FLAWS = {
   'instructions out of order': (xml) => `<!-- <prospect> -->\n<?ADF VERSION "1.0"?><?XML VERSION “1.0”?>${xml}`,
   'curly quotes': (xml) => xml.replace('"Car Finder"', '”Car Finder”'),
