@@ -43,10 +43,10 @@ async function fillTheDisk(t) {
 if (!POSTGRES_URL) test('a full disk gives 503, and the embedded database recovers once there is room', fillTheDisk);
 
 /** Sends a body that never ends, and gives the answer's status, or 'cut off' where the server hung up first. */
-async function sendEndlessly(url, token, type, start) {
+async function sendEndlessly(url, token, type, start, headers) {
   const request = http.request(url, {
     method: 'POST',
-    headers: { authorization: `Bearer ${token}`, 'content-type': type },
+    headers: { authorization: `Bearer ${token}`, 'content-type': type, ...headers },
   });
   function* body() {
     yield start;
@@ -65,13 +65,13 @@ test('input past each limit is refused by a server whose heap is capped at 256 M
   const { admin, system, source } = await setUpNetwork(server);
 
   const part = '--edge\r\nContent-Disposition: form-data; name="file"; filename="leads.csv"\r\n\r\n';
-  for (const [path, { token }, type, start] of [
+  for (const [path, { token }, type, start, headers] of [
     ['/leads', admin, 'application/json', '{"notes":"'],
     ['/intake/leads', system, 'application/json', '{"notes":"'],
     ['/intake/leads', system, 'application/xml', '<adf>'],
-    ['/lead-imports', admin, 'multipart/form-data; boundary=edge', part],
+    ['/lead-imports', admin, 'multipart/form-data; boundary=edge', part, { 'content-length': 2 ** 40 }],
   ])
-    assert.ok([413, 'cut off'].includes(await sendEndlessly(server.url + path, token, type, start)), path);
+    assert.ok([413, 'cut off'].includes(await sendEndlessly(server.url + path, token, type, start, headers)), path);
 
   const importing = (bytes) => admin.send('POST', '/lead-imports', ...uploadOf(bytes, { sourceId: source.id }));
   const sendJson = (text) => system.send('POST', '/intake/leads', text, { 'content-type': 'application/json' });

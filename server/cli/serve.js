@@ -1,6 +1,7 @@
 import cluster from 'node:cluster';
 import { issueSetUpToken } from '../features/accounts/first-admin.js';
 import { readConfig } from '../platform/config.js';
+import { requireNoOwner } from '../platform/database/folder-owner.js';
 import { UsageError } from '../platform/errors.js';
 import { gatherMetricsForWorkers } from '../platform/metrics.js';
 import { dailyBackups } from './daily-backups.js';
@@ -52,7 +53,8 @@ export async function serve() {
   const config = readConfig();
   if (config.workers > 1 && cluster.isPrimary) return superviseWorkers(config.workers);
 
-  // Loaded here, so that the supervisor of several workers stays small.
+  if (!config.databaseUrl) await requireNoOwner(config.dataDir);
+  // Loaded only now, so that a refusal is quick and the supervisor of several workers stays small.
   const { createServer } = await import('../server.js');
   const server = await createServer(config);
   const address = await goLive(server, config.databaseUrl ? [] : [dailyBackups]);

@@ -1,9 +1,12 @@
+import { sql } from 'kysely';
 import { after, DAY, MINUTE } from '../../../domain/calendar.js';
 import { clock } from '../../platform/clock.js';
+import { indexBy } from '../../platform/collections.js';
 import { findRow } from '../../platform/database/rows.js';
 import { lockName, signalAfterCommit, transact } from '../../platform/database/transaction.js';
 import { invalid, Refusal } from '../../platform/errors.js';
 import { digest, newSecret } from '../../platform/ids.js';
+import { onePer, shareRuns } from '../../platform/shared-runs.js';
 import { loadNetwork } from './network.js';
 import { hashPassword, matchesPassword } from './passwords.js';
 
@@ -14,15 +17,21 @@ const SIGN_IN_LASTS_MS = 30 * DAY;
 export const USER_FIELDS = ['id', 'account', 'name', 'role', 'storeId', 'active', 'suspended'];
 export const SIGN_INS_ENDED = 'sign-ins-ended';
 
+/** Requests that arrive together share one look-up. Nothing is cached, so an ended sign-in fails its very next request. */
+const lookUpOn = onePer((db) =>
+  shareRuns(async (digests) => {
+    // The subquery hides the list's length from the planner, which then keeps one plan for every length.
+    const { rows } = await sql`
+      select id, name, role, store_id, token_digest from sign_ins join users on users.id = user_id
+      where token_digest = any((select ${digests}::text[])::text[]) and expires_at > ${clock.now()}`.execute(db);
+    const users = indexBy(rows, 'tokenDigest');
+    return digests.map((tokenDigest) => users.get(tokenDigest));
+  }),
+);
+
 /** The caller that a token stands for. A caller is also the actor of the events that they cause. */
 export async function authenticateUser(db, token) {
-  const user = await db
-    .selectFrom('signIns')
-    .innerJoin('users', 'users.id', 'signIns.userId')
-    .select(['id', 'name', 'role', 'storeId', 'tokenDigest'])
-    .where('tokenDigest', '=', digest(token))
-    .where('expiresAt', '>', clock.now())
-    .executeTakeFirst();
+  const user = await lookUpOn(db)(digest(token));
   return user && { kind: 'user', ...user };
 }
 

@@ -1,3 +1,11 @@
+import { sql } from 'kysely';
+import { onePer, shareRuns } from '../shared-runs.js';
+
+const readVersion = async (db) => (await sql`select version from configuration_version`.execute(db)).rows[0].version;
+
+/** Outside a transaction, callers that arrive together share one reading. */
+const sharedReading = onePer((db) => shareRuns(async (callers) => callers.fill(await readVersion(db))));
+
 /**
  * Caches what `load(db)` reads from the configuration tables. Triggers give every change to them a new version,
  * so each use costs one small query and is never stale, in any process. Callers must not change the result.
@@ -5,7 +13,7 @@
 export function cachedConfiguration(load) {
   let cached = {};
   return async (db) => {
-    const { version } = await db.selectFrom('configurationVersion').select('version').executeTakeFirstOrThrow();
+    const version = await (db.isTransaction ? readVersion(db) : sharedReading(db)());
     if (cached.version === version) return cached.value;
     const value = await load(db);
     cached = { version, value };

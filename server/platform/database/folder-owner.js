@@ -34,6 +34,12 @@ function connectToOwner(dataDir) {
   });
 }
 
+export async function requireNoOwner(dataDir) {
+  const rival = await connectToOwner(dataDir);
+  rival?.destroy();
+  if (rival) throw new UsageError(`Another Forecourt is already using ${dataDir}. Stop it, or set another DATA_DIR.`);
+}
+
 async function answer(socket, handler) {
   const request = await json(socket.iterator({ destroyOnReturn: false }));
   const reply = await (
@@ -66,9 +72,7 @@ export async function ownFolder(dataDir) {
     retries: { retries: 100, factor: 1, minTimeout: 100 },
   });
   try {
-    const rival = await connectToOwner(dataDir);
-    rival?.destroy();
-    if (rival) throw new UsageError(`Another Forecourt is already using ${dataDir}. Stop it, or set another DATA_DIR.`);
+    await requireNoOwner(dataDir);
     await fs.rm(path.join(dataDir, SOCKET), { force: true });
     await withSocketPath(dataDir, (socketPath) => once(server.listen(socketPath), 'listening'));
     await fs.chmod(path.join(dataDir, SOCKET), 0o600);

@@ -1,17 +1,11 @@
 import { Kysely } from 'kysely';
-import pg from 'pg';
 import { Signals } from '../signals.js';
 import { Dialect } from './dialect.js';
 import { ownFolder } from './folder-owner.js';
 import { migrate } from './migrate.js';
 import { openPostgres } from './postgres.js';
 import { attachSignals } from './transaction.js';
-
-const { INT8, NUMERIC, DATE } = pg.types.builtins;
-pg.types.setTypeParser(INT8, Number);
-pg.types.setTypeParser(NUMERIC, Number);
-// A calendar day has no time zone, so it stays text.
-pg.types.setTypeParser(DATE, String);
+import './value-types.js';
 
 async function openEngine({ databaseUrl, dataDir, inMemory }, log) {
   if (databaseUrl) return { ...openPostgres(databaseUrl, log), jobs: [] };

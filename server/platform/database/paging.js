@@ -23,7 +23,8 @@ export async function pageOf(query, { limit, cursor }, { by, direction = 'desc' 
     ordered = ordered.where(sql`(${columns}) ${beyond} (${sql.join(decodeCursor(cursor, by.length))})`);
   }
 
-  const rows = await ordered.limit(limit + 1).execute();
+  // As a parameter, the limit would make PostgreSQL plan the prepared statement afresh each time.
+  const rows = await ordered.limit(sql.lit(limit + 1)).execute();
   if (rows.length <= limit) return { items: rows, nextCursor: null };
   const position = by.map((column) => rows[limit - 1][column.split('.').at(-1)]);
   return { items: rows.slice(0, limit), nextCursor: Buffer.from(JSON.stringify(position)).toString('base64url') };

@@ -9,6 +9,8 @@ export function openPostgres(connectionString, log) {
   const settings = {
     connectionString,
     application_name: APPLICATION_NAME,
+    // Compiling a query takes longer than any of ours runs.
+    options: '-c jit=off',
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,

@@ -11,6 +11,7 @@ import { sql } from 'kysely';
 import { notFound } from '../errors.js';
 import { requestSeconds } from '../metrics.js';
 import { answerError } from './error-handler.js';
+import { toJson } from './json.js';
 import { addRoutes, PUBLIC } from './routes.js';
 import { webApp } from './web-app.js';
 
@@ -70,6 +71,7 @@ export async function buildApp(features, context) {
   });
   app.decorateRequest('caller', null).decorateRequest('prepared', null);
   app.setValidatorCompiler(validatorCompiler);
+  app.setReplySerializer(toJson);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((request, reply) => answerError(notFound('address'), request, reply));
   app.addHook('onResponse', logRequest);
