@@ -9,8 +9,7 @@ import { FONT_FILES } from './src/constants/fonts';
 import { layout } from './src/constants/theme';
 import './src/lib/i18n';
 import { AppNavigator } from './src/navigation/AppNavigator';
-import { restoreSession } from './src/redux/session';
-import { createStore } from './src/redux/store';
+import { createStore, restoreDevice } from './src/redux/store';
 import { Entrance } from './src/screens/SignIn/Entrance';
 
 function Gate() {
@@ -24,7 +23,7 @@ function Gate() {
 export function App() {
   const [store] = useState(createStore);
   useEffect(() => {
-    store.dispatch(restoreSession());
+    store.dispatch(restoreDevice());
   }, [store]);
 
   return (

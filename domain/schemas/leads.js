@@ -3,6 +3,7 @@ import { id, instant, money, oneOf, optionalEmail, optionalText, requiredText, t
 
 export const FOLLOW_UP_TYPES = ['call', 'visit', 'message'];
 export const NOTES_LIMIT = 10_000;
+export const OTHER_PHONES_LIMIT = 5;
 export const PHONE_HINT = 'Enter a full phone number, with + and the country code if it is from abroad';
 
 /** Marks a write that waited in the phone's queue, whose author is no longer there to answer a question. */
@@ -12,7 +13,7 @@ export const leadFieldsSchema = z.object({
   name: requiredText(200),
   phone: requiredText(50),
   sourceId: id,
-  otherPhones: z.array(requiredText(50)).max(5).optional(),
+  otherPhones: z.array(requiredText(50)).max(OTHER_PHONES_LIMIT).optional(),
   email: optionalEmail,
   model: optionalText(200),
   budget: money.nullish(),

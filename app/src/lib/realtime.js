@@ -2,7 +2,7 @@ const FIRST_RETRY_MS = 500;
 const LONGEST_RETRY_MS = 15_000;
 const UNAUTHORIZED = 4401;
 
-/** Keeps a socket to the server open, with backoff, until the function it gives is called. */
+/** Keeps a socket to the server open, with backoff. Gives `close`, and `reopen` for when the network has changed. */
 export function keepSocketOpen({ server, token }, { onMessage, onUnauthorized }) {
   let socket, retry;
   let failures = 0;
@@ -24,10 +24,19 @@ export function keepSocketOpen({ server, token }, { onMessage, onUnauthorized })
     };
   }
 
-  open();
-  return () => {
+  function close() {
     clearTimeout(retry);
-    socket.onclose = null;
+    socket.onclose = socket.onmessage = null;
     socket.close();
-  };
+  }
+
+  // A socket from the old network can look open for minutes after it has died.
+  function reopen() {
+    close();
+    failures = 0;
+    open();
+  }
+
+  open();
+  return { close, reopen };
 }

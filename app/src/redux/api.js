@@ -1,29 +1,22 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
-import { callServer } from '../lib/apiClient';
-import { dataChanged } from './freshness';
-import { signedOut } from './session';
+import { send } from './requests';
 
-async function baseQuery(request, { getState, dispatch }) {
-  const { session } = getState();
-  const answer = await callServer(session, request);
-  if (answer.error?.code === 'unauthorized' && getState().session.token === session.token) dispatch(signedOut());
-  // Even a refused write may mean that the screen is behind.
-  if (request.method && answer.error?.code !== 'offline') dispatch(dataChanged());
-  return answer;
-}
+export const pageRequest = ({ url, params }, cursor) => ({ url, params: { ...params, cursor: cursor || undefined } });
 
 /** Three kinds of request serve every screen. `endpoints/` names the addresses. */
 export const api = createApi({
-  baseQuery,
+  baseQuery: (request, { dispatch }) => dispatch(send(request)),
   refetchOnMountOrArgChange: true,
   endpoints: (build) => ({
     record: build.query({ query: (request) => request }),
     pages: build.infiniteQuery({
-      infiniteQueryOptions: { initialPageParam: '', getNextPageParam: (page) => page.nextCursor },
-      query: ({ queryArg: { url, params }, pageParam }) => ({
-        url,
-        params: { ...params, cursor: pageParam || undefined },
-      }),
+      infiniteQueryOptions: {
+        initialPageParam: '',
+        getNextPageParam: (page) => page.nextCursor,
+        // A list that is opened again or pulled down is at its top, so only its first page is worth fetching.
+        refetchCachedPages: false,
+      },
+      query: ({ queryArg, pageParam }) => pageRequest(queryArg, pageParam),
     }),
     command: build.mutation({ query: (request) => request }),
   }),

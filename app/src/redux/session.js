@@ -17,10 +17,9 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { serverChosen, signedIn, profileLoaded, signedOut } = sessionSlice.actions;
+export const { restored, serverChosen, signedIn, profileLoaded, signedOut } = sessionSlice.actions;
 
-export const restoreSession = () => async (dispatch) =>
-  dispatch(sessionSlice.actions.restored(JSON.parse(await AsyncStorage.getItem(STORAGE_KEY))));
+export const readSession = async () => JSON.parse(await AsyncStorage.getItem(STORAGE_KEY));
 
 export const saveSession = ({ server, token, profile }) =>
   AsyncStorage.setItem(STORAGE_KEY, JSON.stringify({ server, token, profile }));

@@ -1,30 +1,63 @@
 import { configureStore, createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
+import { forgetCopies, forgetCopy, loadCopies, readCopy, saveCopy } from '../lib/deviceCopies';
+import { clearReminders } from '../lib/reminders';
 import { api } from './api';
+import { followUpClosed, followUpFormSlice, followUpOpened } from './followUpForm';
 import { freshnessSlice } from './freshness';
-import { profileLoaded, saveSession, serverChosen, sessionSlice, signedIn, signedOut } from './session';
+import { loadOutbox, outboxSlice } from './outbox';
+import {
+  profileLoaded,
+  readSession,
+  restored,
+  saveSession,
+  serverChosen,
+  sessionSlice,
+  signedIn,
+  signedOut,
+} from './session';
 import { toastSlice } from './toast';
 
-export function createStore() {
-  const listeners = createListenerMiddleware();
-  listeners.startListening({
-    matcher: isAnyOf(serverChosen, signedIn, profileLoaded, signedOut),
-    effect: (_action, { getState }) => saveSession(getState().session),
-  });
-  listeners.startListening({
-    actionCreator: signedOut,
-    effect: (_action, { dispatch }) => dispatch(api.util.resetApiState()),
-  });
+const CALL_TO_LOG = 'call-to-log';
 
+function createListeners() {
+  const { middleware, startListening } = createListenerMiddleware();
+  const on = (actions, effect) => startListening({ matcher: isAnyOf(...actions), effect });
+
+  on([serverChosen, signedIn, profileLoaded, signedOut], (_action, { getState }) => saveSession(getState().session));
+  on([signedIn], ({ payload }, { dispatch }) => dispatch(loadOutbox(payload.user.id)));
+  on([signedOut], (_action, { dispatch }) => {
+    dispatch(api.util.resetApiState());
+    clearReminders();
+    return forgetCopies();
+  });
+  // A phone may close the app during a long call, and the log sheet should still be waiting afterwards.
+  on([followUpOpened], ({ payload }) => payload.afterCall && saveCopy(CALL_TO_LOG, payload));
+  on([followUpClosed], () => forgetCopy(CALL_TO_LOG));
+  return middleware;
+}
+
+export function createStore() {
   return configureStore({
     reducer: {
       session: sessionSlice.reducer,
       revision: freshnessSlice.reducer,
+      outbox: outboxSlice.reducer,
+      followUpForm: followUpFormSlice.reducer,
       toast: toastSlice.reducer,
       api: api.reducer,
     },
     middleware: (defaults) =>
-      defaults({ immutableCheck: false, serializableCheck: false })
-        .prepend(listeners.middleware)
-        .concat(api.middleware),
+      defaults({ immutableCheck: false, serializableCheck: false }).prepend(createListeners()).concat(api.middleware),
   });
 }
+
+/** Brings back what the device holds, before the first screen is drawn. */
+export const restoreDevice = () => async (dispatch) => {
+  const session = await readSession();
+  await Promise.allSettled(
+    session?.token ? [loadCopies(), dispatch(loadOutbox(session.profile.user.id))] : [forgetCopies()],
+  );
+  const callToLog = readCopy(CALL_TO_LOG);
+  if (callToLog) dispatch(followUpOpened(callToLog));
+  dispatch(restored(session));
+};

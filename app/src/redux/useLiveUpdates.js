@@ -1,9 +1,11 @@
+import { addNetworkStateListener } from 'expo-network';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { callServer } from '../lib/apiClient';
 import { keepSocketOpen } from '../lib/realtime';
 import { dataChanged } from './freshness';
+import { sendOutbox } from './outbox';
 import { profileLoaded, signedOut } from './session';
 
 const REFETCH_GAP_MS = 1000;
@@ -23,21 +25,26 @@ function throttled(action) {
   return Object.assign(run, { cancel: () => clearTimeout(timer) });
 }
 
-/** Keeps screens current: on every push, after a reconnection and on returning to the app. */
+/** Keeps screens current and the queue moving: on every push, after a reconnection and on returning to the app. */
 export function useLiveUpdates() {
   const dispatch = useDispatch();
   const server = useSelector((state) => state.session.server);
   const token = useSelector((state) => state.session.token);
 
   useEffect(() => {
-    const refetch = throttled(() => dispatch(dataChanged()));
+    let isActive = true;
+    const refetch = throttled(() => {
+      dispatch(dataChanged());
+      dispatch(sendOutbox());
+    });
     async function reloadProfile() {
       const { data, error } = await callServer({ server, token }, { url: '/auth/me' });
+      if (!isActive) return;
       if (data) dispatch(profileLoaded(data));
       else if (error.status === 401) dispatch(signedOut());
     }
 
-    const closeSocket = keepSocketOpen(
+    const socket = keepSocketOpen(
       { server, token },
       {
         onMessage({ type }) {
@@ -48,9 +55,12 @@ export function useLiveUpdates() {
       },
     );
     const foreground = AppState.addEventListener('change', (state) => state === 'active' && refetch());
+    const network = addNetworkStateListener(({ isConnected }) => (isConnected ? socket.reopen() : refetch()));
 
     return () => {
-      closeSocket();
+      isActive = false;
+      socket.close();
+      network.remove();
       foreground.remove();
       refetch.cancel();
     };

@@ -8,3 +8,27 @@ jest.mock('expo-font', () => ({ useFonts: () => [true], isLoaded: () => true, lo
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true), useLinkingURL: () => null }));
 
 global.WebSocket = require('ws');
+
+jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
+jest.mock('expo-contacts', () => ({ requestPermissionsAsync: jest.fn(), Contact: { presentPicker: jest.fn() } }));
+jest.mock('expo-notifications', () => {
+  const scheduled = new Map();
+  return {
+    SchedulableTriggerInputTypes: { DATE: 'date' },
+    setNotificationHandler() {},
+    getPermissionsAsync: async () => ({ granted: true }),
+    getAllScheduledNotificationsAsync: async () => [...scheduled.values()],
+    scheduleNotificationAsync: async (request) => scheduled.set(request.identifier, request),
+    cancelScheduledNotificationAsync: async (identifier) => scheduled.delete(identifier),
+    dismissAllNotificationsAsync: async () => {},
+    getLastNotificationResponse: () => null,
+    addNotificationResponseReceivedListener: () => ({ remove() {} }),
+  };
+});
+
+// A phone ends an app's timers with the app. Here the query cache's expiry would keep Jest waiting for a minute.
+const startTimer = global.setTimeout;
+global.setTimeout = Object.assign((...args) => {
+  const timer = startTimer(...args);
+  return args[1] >= 500 ? timer.unref() : timer;
+}, startTimer);

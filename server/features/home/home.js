@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { idsOf } from '../../platform/collections.js';
+import { countUpTo } from '../../platform/database/counting.js';
 import { isAny } from '../../platform/database/rows.js';
 import { leadsInScope, listedLeads, VIEWS } from '../leads/queries.js';
 import { tasksOf, taskViews } from '../tasks/queries.js';
@@ -22,11 +23,7 @@ const VIEWS_BY_ROLE = {
 const urgency = ({ role }) =>
   role === 'admin' ? sql`leads.created_at` : sql`coalesce(leads.overdue_since, leads.next_follow_up_at)`;
 
-const countOf = (query) =>
-  sql`(select count(*) from ${query
-    .clearSelect()
-    .select(sql`1`.as('one'))
-    .limit(COUNT_LIMIT)} as counted)`;
+const countOf = (query) => countUpTo(query, COUNT_LIMIT);
 
 /** Counts, and the first few leads of each view and tasks of the day. A lead appears once, where it is most urgent. */
 export async function readHome(db, caller) {

@@ -56,7 +56,7 @@ async function applyFields(batch, lead, fields, { editId, madeAt }) {
   if (contactsOf(edited).length === 0) throw invalid({ email: 'A lead needs a phone or an email' });
   const added = contactsOf(edited).filter((contact) => !contactsOf(lead).includes(contact));
   const holder = (await indexContacts(batch, added, placeOf(lead))).holderIn(placeOf(lead), added);
-  if (holder) throw await duplicateOf(batch, holder);
+  if (holder) throw await duplicateOf(batch, holder, added);
 
   batch.note(lead, 'lead.edited', { editId, madeAt, before: pick(lead, Object.keys(fields)), after: fields });
   Object.assign(lead, edited);

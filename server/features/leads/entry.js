@@ -25,7 +25,7 @@ export function readPhones({ phone, otherPhones = [] }, country) {
 }
 
 /** Offers the existing lead. Of a colleague's, it tells only the owner's name. */
-export async function duplicateOf({ tx, actor }, existing) {
+export async function duplicateOf({ tx, actor }, existing, typedPhones) {
   const owner = existing.ownerId && (await findRow(tx, 'users', existing.ownerId));
   const offer = canSee(actor, existing) && {
     leadId: existing.id,
@@ -34,6 +34,7 @@ export async function duplicateOf({ tx, actor }, existing) {
     canReopen: canMove(existing, 'reopen'),
   };
   return conflict('duplicate_lead', 'A lead with this phone number already exists', {
+    phone: typedPhones.find((phone) => phonesOf(existing).includes(phone)),
     ownerName: owner?.name ?? null,
     ...offer,
   });
@@ -88,7 +89,7 @@ export function enterLead(tx, caller, { queued, ...entry }) {
     const index = await indexContacts(batch, phonesOf(fields), placeOf(fields));
     const existing = index.holderIn(placeOf(fields), phonesOf(fields));
     if (existing && queued) return foldInto(batch, existing, fields, index);
-    if (existing) throw await duplicateOf(batch, existing);
+    if (existing) throw await duplicateOf(batch, existing, phonesOf(fields));
 
     const owner = caller.role === 'consultant' ? await holdActiveUser(tx, caller.id) : null;
     return createLead(batch, { ...fields, ownerId: owner?.id });

@@ -1,3 +1,4 @@
+import { FOLLOWED_UP_IN_TIME } from '../../../domain/dispatch.js';
 import { canMove, isOpen } from '../../../domain/lifecycle.js';
 import { pageOf } from '../../platform/database/paging.js';
 import { findRow, insertRow } from '../../platform/database/rows.js';
@@ -9,8 +10,6 @@ import { notify } from '../notices/notify.js';
 import { changeLeads } from './lead-batch.js';
 import { currentLeadId } from './lead-rows.js';
 import { capped, eventsOf, KEPT, onceHeld } from './queued.js';
-
-const FOLLOWED_UP_IN_TIME = 'followed_up_in_time';
 
 /** A follow-up, test drive or quote: the lead is being worked, and its interval starts again. Gives the move. */
 export function markContact(batch, lead, at = batch.now) {

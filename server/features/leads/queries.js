@@ -11,13 +11,42 @@ import { loadRulebook } from '../rules/rulebook.js';
 import { currentLeadId } from './lead-rows.js';
 
 const LISTED = [
-  ...['id', 'storeId', 'ownerId', 'sourceId', 'name', 'phone', 'email', 'model', 'budget', 'region', 'tags'],
-  ...['score', 'rating', 'status', 'statusSince', 'lostReason', 'poolReason', 'consent'],
-  ...['nextFollowUpAt', 'overdueSince', 'untouchedAt', 'misses', 'createdAt', 'updatedAt'],
+  'id',
+  'storeId',
+  'ownerId',
+  'sourceId',
+  'name',
+  'phone',
+  'email',
+  'model',
+  'budget',
+  'region',
+  'tags',
+  'score',
+  'rating',
+  'status',
+  'statusSince',
+  'lostReason',
+  'poolReason',
+  'consent',
+  'nextFollowUpAt',
+  'overdueSince',
+  'untouchedAt',
+  'misses',
+  'createdAt',
+  'updatedAt',
 ];
 const DETAILED = [
-  ...['otherPhones', 'notes', 'campaign', 'scoreParts', 'enquiries', 'testDrives', 'openOrders'],
-  ...['unreachableCount', 'lastFollowUpAt', 'arrivedAt'],
+  'otherPhones',
+  'notes',
+  'campaign',
+  'scoreParts',
+  'enquiries',
+  'testDrives',
+  'openOrders',
+  'unreachableCount',
+  'lastFollowUpAt',
+  'arrivedAt',
 ];
 
 /** The `name` of the row of `table` that `column` points at, as SQL. */

@@ -21,6 +21,7 @@ export async function readTimeline(db, caller, leadId, page) {
       nameFrom('users', 'events.ownerId').as('ownerName'),
       sql`(select name from sources where sources.id = (events.data ->> 'sourceId')::uuid)`.as('sourceName'),
     ])
-    .where('leadId', '=', lead.id);
+    .where('leadId', '=', lead.id)
+    .where(sql`events.data -> 'erased' is null`);
   return mapPage(await pageOf(events, page, { by: ['at', 'id'] }), (event) => present(caller, event));
 }

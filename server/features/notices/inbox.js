@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { after, DAY } from '../../../domain/calendar.js';
 import { clock } from '../../platform/clock.js';
+import { countUpTo } from '../../platform/database/counting.js';
 import { mapPage, pageOf } from '../../platform/database/paging.js';
 import { isAny } from '../../platform/database/rows.js';
 import { canSee } from '../accounts/scope.js';
@@ -29,10 +30,10 @@ export async function listNotices(db, caller, page) {
   return mapPage(await pageOf(notices, page, { by: ['notices.id'] }), (notice) => present(caller, notice));
 }
 
-export async function countUnread(db, caller) {
-  const unread = await noticesOf(db, caller).select('id').where(isUnread(caller)).limit(COUNT_LIMIT).execute();
-  return { count: unread.length };
-}
+export const countUnread = (db, caller) =>
+  db
+    .selectNoFrom(countUpTo(noticesOf(db, caller).where(isUnread(caller)), COUNT_LIMIT).as('count'))
+    .executeTakeFirstOrThrow();
 
 /** Marks the notices up to the one that the reader has seen, so that one arriving meanwhile stays unread. */
 export async function markRead(tx, caller, upToId) {

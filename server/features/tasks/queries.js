@@ -41,6 +41,7 @@ export async function taskViews(db, caller) {
     today: sql`not tasks.done and tasks.due_at < ${endOfToday}`,
     overdue: sql`not tasks.done and tasks.due_at <= ${now}`,
     upcoming: sql`not tasks.done and tasks.due_at >= ${endOfToday}`,
+    ahead: sql`not tasks.done and tasks.due_at > ${now}`,
     done: sql`tasks.done`,
   };
 }

@@ -12,7 +12,11 @@ export const routes = [
     url: '/tasks',
     access: STAFF,
     summary: "List your tasks, or one lead's",
-    query: pageQuery.extend({ leadId: id.optional(), done: flag.optional(), view: oneOf(TASK_VIEWS).optional() }),
+    query: pageQuery.extend({
+      leadId: id.optional(),
+      done: flag.optional(),
+      view: oneOf([...TASK_VIEWS, 'ahead']).optional(),
+    }),
     read: (db, { caller, query }) => listTasks(db, caller, query),
   },
   {

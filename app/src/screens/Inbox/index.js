@@ -1,1 +1,8 @@
-export default { screens: {} };
+import { STAFF } from '../../../../domain/roles';
+import { InboxBell } from './InboxBell';
+import { InboxScreen } from './InboxScreen';
+
+export default {
+  screens: { Inbox: { path: 'inbox', roles: STAFF, component: InboxScreen } },
+  homeActions: [InboxBell],
+};

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Fact } from '../../components/Card';
@@ -10,7 +10,8 @@ import { useToast } from '../../redux/toast';
 
 /**
  * A button for each of the areas' `bulkActions` that suits any of the leads. An action is
- * `{ name, icon, roles, suits(lead), Sheet }`; its sheet gets `leads`, `onClose`, and `onDone` for the server's `{ results }`.
+ * `{ name, icon, roles, suits(lead), Sheet, Gate? }`; its sheet gets `leads`, `onClose`, and `onDone` for the
+ * server's `{ results }`. A `Gate` wraps the button, and may hide it.
  */
 export function BulkActions({ leads, onDone }) {
   const { t } = useTranslation();
@@ -36,15 +37,16 @@ export function BulkActions({ leads, onDone }) {
 
   return (
     <>
-      {actions.map((action) => (
-        <Button
-          key={action.name}
-          kind="outline"
-          grow
-          icon={action.icon}
-          title={t(`bulk.${action.name}.button`)}
-          onPress={() => setChosen(action)}
-        />
+      {actions.map(({ Gate = Fragment, ...action }) => (
+        <Gate key={action.name}>
+          <Button
+            kind="outline"
+            grow
+            icon={action.icon}
+            title={t(`bulk.${action.name}.button`)}
+            onPress={() => setChosen(action)}
+          />
+        </Gate>
       ))}
       {chosen && <chosen.Sheet leads={leads} onDone={finish} onClose={() => setChosen(null)} />}
       {report && (

@@ -1,47 +1,55 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { leadEntrySchema } from '../../../../domain/schemas/leads';
-import { ErrorBanner } from '../../components/Banner';
+import { OTHER_PHONES_LIMIT } from '../../../../domain/schemas/leads';
 import { Button } from '../../components/Button';
-import { LeaveGuard } from '../../components/form/DiscardQuestion';
-import { useSaveForm } from '../../components/form/useSaveForm';
-import { Screen } from '../../components/Screen';
+import { CAN_PICK_CONTACT, pickContact } from '../../lib/pickContact';
 import { randomId } from '../../lib/randomId';
-import { useEnterLead } from '../../redux/endpoints/leads';
-import { useToast } from '../../redux/toast';
-import { DuplicateOffer } from './DuplicateOffer';
-import { LeadFields } from './LeadFields';
+import { useOutbox } from '../../redux/outbox';
+import { useSaveChange } from '../Offline/useSaveChange';
+import { LeadFormScreen } from './LeadFormScreen';
+import { useLeadForm } from './useLeadForm';
 
-export function LeadEntryScreen() {
+const BLANK = {
+  name: '',
+  phone: '',
+  otherPhones: [],
+  sourceId: null,
+  model: '',
+  budget: null,
+  email: '',
+  notes: '',
+  tags: [],
+};
+
+/** With `entryId` it corrects an entry that the server refused. */
+export function LeadEntryScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const toast = useToast();
-  const enterLead = useEnterLead();
-  const [id] = useState(randomId);
-  const form = useSaveForm({
-    schema: leadEntrySchema,
-    defaults: { id, name: '', phone: '', sourceId: null, model: '', budget: null, email: '', notes: '', tags: [] },
-    async save(entry) {
-      toast(t('leads.entry.saved', await enterLead(entry)));
+  const saveChange = useSaveChange('lead');
+  const parked = useOutbox().find(({ id }) => id === route.params?.entryId);
+  const [id] = useState(() => parked?.id ?? randomId());
+  const form = useLeadForm({
+    defaults: { ...BLANK, ...parked?.fields },
+    async save(fields) {
+      await saveChange({ id, leadId: id, leadName: fields.name, fields }, (lead) => t('leads.entry.saved', lead));
       navigation.goBack();
     },
   });
 
-  const footer = (
-    <>
-      {form.failure?.code === 'duplicate_lead' ? (
-        <DuplicateOffer duplicate={form.failure} />
-      ) : (
-        <ErrorBanner error={form.failure} />
-      )}
-      <Button large title={t('leads.entry.save')} onPress={form.submit} />
-    </>
+  async function importContact() {
+    const contact = await pickContact();
+    if (!contact) return;
+    const [phone, ...others] = contact.phones;
+    const values = {
+      name: contact.name,
+      email: contact.email,
+      phone,
+      otherPhones: others.slice(0, OTHER_PHONES_LIMIT),
+    };
+    for (const [name, value] of Object.entries(values)) if (value) form.setValue(name, value, { shouldDirty: true });
+  }
+
+  const actions = CAN_PICK_CONTACT && (
+    <Button kind="outline" icon="person-circle-outline" title={t('leads.entry.contacts')} onPress={importContact} />
   );
-  return (
-    <Screen title={t('screens.LeadEntry')} footer={footer} scroll>
-      <LeadFields form={form} />
-      <LeaveGuard form={form} />
-    </Screen>
-  );
+  return <LeadFormScreen form={form} title={t('screens.LeadEntry')} actions={actions} />;
 }

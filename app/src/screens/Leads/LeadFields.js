@@ -1,5 +1,8 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { OTHER_PHONES_LIMIT } from '../../../../domain/schemas/leads';
 import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
 import { ChipsField, PickerField } from '../../components/form/ChoiceFields';
 import { NumberField, TextField } from '../../components/form/TextFields';
 import { optionsOf } from '../../components/Picker';
@@ -18,8 +21,37 @@ function SourceField({ form, sources }) {
   return <Choice form={form} name="sourceId" label={t('leads.field.source')} options={optionsOf(showroomFirst)} />;
 }
 
-export function LeadFields({ form }) {
+/** Emptying a box removes that phone. */
+function OtherPhones({ form }) {
   const { t } = useTranslation();
+  const phones = useWatch({ control: form.control, name: 'otherPhones' });
+  return (
+    <>
+      {phones.map((_phone, index) => (
+        <TextField
+          key={index}
+          form={form}
+          name={`otherPhones.${index}`}
+          label={t('leads.field.otherPhone', { number: index + 1 })}
+          inputMode="tel"
+          autoComplete="off"
+        />
+      ))}
+      {phones.length < OTHER_PHONES_LIMIT && (
+        <Button
+          kind="link"
+          icon="add"
+          title={t('leads.entry.addPhone')}
+          onPress={() => form.setValue('otherPhones', [...phones, ''])}
+        />
+      )}
+    </>
+  );
+}
+
+export function LeadFields({ form, hasRegion }) {
+  const { t } = useTranslation();
+  const isOffered = ({ id, active }) => active || id === form.getValues('sourceId');
   return (
     <>
       <TextField
@@ -33,7 +65,7 @@ export function LeadFields({ form }) {
       />
       <TextField form={form} name="phone" label={t('leads.field.phone')} inputMode="tel" autoComplete="off" />
       <Loaded query={useSources()}>
-        {(sources) => <SourceField form={form} sources={sources.filter(({ active }) => active)} />}
+        {(sources) => <SourceField form={form} sources={sources.filter(isOffered)} />}
       </Loaded>
       <TextField form={form} name="model" label={t('leads.field.model')} />
       <NumberField form={form} name="budget" label={t('leads.field.budget')} />
@@ -47,6 +79,8 @@ export function LeadFields({ form }) {
       />
       <TextField form={form} name="notes" label={t('leads.field.notes')} hint={t('leads.entry.notesHint')} multiline />
       <TagsField form={form} />
+      {hasRegion && <TextField form={form} name="region" label={t('leads.field.region')} />}
+      <OtherPhones form={form} />
     </>
   );
 }

@@ -1,50 +1,108 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { canMove } from '../../../../domain/lifecycle';
-import { Loaded } from '../../components/QueryStates';
+import { Banner } from '../../components/Banner';
+import { Button, IconButton } from '../../components/Button';
+import { Loaded, LoadFailure } from '../../components/QueryStates';
 import { Screen } from '../../components/Screen';
 import { SheetButton } from '../../components/SheetButton';
-import { Contributions } from '../../navigation/AreasContext';
-import { useLead } from '../../redux/endpoints/leads';
+import { layout } from '../../constants/theme';
+import { Contributions, useOpen } from '../../navigation/AreasContext';
+import { useReopenLead } from '../../redux/endpoints/leads';
+import { useFollowUpForm } from '../../redux/followUpForm';
+import { useProfile } from '../../redux/session';
 import { joinParts } from '../../utils/joinParts';
+import { UnsentCard } from '../Offline/UnsentCard';
 import { BulkActions } from './BulkActions';
-import { FollowUpSheet } from './FollowUpSheet';
+import { CallButton } from './CallButton';
 import { LeadFacts, LeadSummary, ScoreBreakdown } from './LeadSummary';
+import { LoseSheet } from './LoseSheet';
+import { savedLeads } from './savedLeads';
 import { Timeline } from './Timeline';
+import { useLeadAsEdited } from './useLeadAsEdited';
+
+const isErased = (lead) => !lead.phone && !lead.email;
+
+function WholeLead({ lead }) {
+  const { t } = useTranslation();
+  const reopenLead = useReopenLead();
+  const loseSheet = (close) => <LoseSheet lead={lead} onClose={close} />;
+  return (
+    <>
+      {lead.doNotCall && <Banner tone="red" icon="ban" text={t('leads.doNotCall', lead)} />}
+      <LeadSummary lead={lead}>
+        {canMove(lead, 'reopen') && !isErased(lead) && (
+          <Button
+            kind="outline"
+            grow
+            icon="refresh"
+            title={t('leads.reopen')}
+            onPress={() => reopenLead({ id: lead.id })}
+          />
+        )}
+        <Contributions to="leadActions" lead={lead} />
+        <BulkActions leads={[lead]} />
+        {canMove(lead, 'lose') && (
+          <SheetButton kind="danger" grow icon="close-circle-outline" title={t('leads.markLost')} sheet={loseSheet} />
+        )}
+      </LeadSummary>
+      <Contributions to="leadPanels" lead={lead} />
+      <LeadFacts lead={lead} />
+      <ScoreBreakdown lead={lead} />
+      <Timeline leadId={lead.id} />
+    </>
+  );
+}
+
+/** Enough to call and log where the whole lead cannot be had: its unsent entry, or its row in a saved list. */
+function useOutline(id, { data, error, unsent }) {
+  const { store } = useProfile();
+  const entry = unsent.find(({ kind }) => kind === 'lead');
+  if (entry) return { ...entry.fields, id, status: 'new', storeId: store?.id };
+  return !data && error?.code === 'offline' ? savedLeads().find((lead) => lead.id === id) : undefined;
+}
 
 export function LeadScreen({ route }) {
   const { t } = useTranslation();
-  const query = useLead({ id: route.params.id });
-  const { data } = query;
-  const logButton = data && !query.error?.status && canMove(data, 'followUp') && (
-    <SheetButton
-      large
-      icon="create-outline"
-      title={t('followUp.log')}
-      sheet={(close) => <FollowUpSheet lead={data} onClose={close} />}
-    />
+  const open = useOpen();
+  const openFollowUp = useFollowUpForm();
+  const query = useLeadAsEdited(route.params.id);
+  const outline = useOutline(route.params.id, query);
+  const whole = [403, 404].includes(query.error?.status) ? undefined : query.data;
+  const lead = outline ?? whole;
+
+  const canLog = lead && canMove(lead, 'followUp');
+  const footer = (canLog || (lead?.phone && !lead.doNotCall)) && (
+    <View style={layout.wrap}>
+      <CallButton lead={lead} titled />
+      {canLog && (
+        <Button large grow icon="create-outline" title={t('followUp.log')} onPress={() => openFollowUp(lead)} />
+      )}
+    </View>
+  );
+  const edit = whole && !isErased(whole) && (
+    <IconButton icon="pencil" label={t('screens.LeadEdit')} onPress={() => open('LeadEdit', { id: whole.id })} />
   );
 
   return (
     <Screen
-      title={data?.name ?? t('screens.Lead')}
-      subtitle={data && (joinParts(data.model, data.sourceName) || undefined)}
-      footer={logButton}
+      title={lead?.name ?? t('screens.Lead')}
+      subtitle={lead && (joinParts(lead.model, lead.sourceName) || undefined)}
+      actions={edit}
+      footer={footer}
       scroll
     >
-      <Loaded query={query}>
-        {(lead) => (
-          <>
-            <LeadSummary lead={lead}>
-              <Contributions to="leadActions" lead={lead} />
-              <BulkActions leads={[lead]} />
-            </LeadSummary>
-            <Contributions to="leadPanels" lead={lead} />
-            <LeadFacts lead={lead} />
-            <ScoreBreakdown lead={lead} />
-            <Timeline leadId={lead.id} />
-          </>
-        )}
-      </Loaded>
+      {query.unsent.map((entry) => (
+        <UnsentCard key={entry.id} entry={entry} onPress={() => open('Outbox')} />
+      ))}
+      {outline ? (
+        <>
+          <LoadFailure query={query} />
+          <LeadFacts lead={outline} />
+        </>
+      ) : (
+        <Loaded query={query}>{(loaded) => <WholeLead lead={loaded} />}</Loaded>
+      )}
     </Screen>
   );
 }

@@ -41,7 +41,7 @@ export function LeadFacts({ lead }) {
   const { t } = useTranslation();
   const format = useFormat();
   const facts = {
-    phone: [lead.phone, ...lead.otherPhones].filter(Boolean).map(format.phone).join('\n'),
+    phone: [lead.phone, ...(lead.otherPhones ?? [])].filter(Boolean).map(format.phone).join('\n'),
     email: lead.email,
     model: lead.model,
     budget: lead.budget === null ? null : format.money(lead.budget),

@@ -4,7 +4,7 @@ import { LeadListScreen } from './LeadListScreen';
 
 const VIEWS_BY_ROLE = {
   admin: ['all', 'open', 'overdue'],
-  manager: ['all', 'unassigned', 'fresh', 'overdue'],
+  manager: ['all', 'unassigned', 'untouched', 'fresh', 'overdue'],
   consultant: ['all', 'fresh', 'overdue', 'inStores'],
 };
 

@@ -1,3 +1,5 @@
+import { isBlank } from '../../../../domain/text';
+
 const FOLLOW_UP_ICONS = { call: 'call', visit: 'storefront', message: 'chatbubble' };
 const RESULT_TONES = {
   reachable_interested: 'green',
@@ -12,7 +14,52 @@ function whyThisStore({ rule, passedOver = [] }, t) {
   return [matches, ...passedOver.map((reason) => t(`timeline.passedOver.${reason}`))];
 }
 
+function written(field, value, { t, format }) {
+  if (isBlank(value)) return t('timeline.blank');
+  if (field === 'budget') return format.money(value);
+  return ['phone', 'otherPhones'].includes(field)
+    ? [value].flat().map(format.phone).join(', ')
+    : [value].flat().join(', ');
+}
+
+function changesOf({ before, after = {} }, tools) {
+  return Object.keys(after).map((name) => {
+    const field = tools.t(`leads.field.${name}`);
+    if (name === 'sourceId') return tools.t('timeline.changed', { field });
+    const now = written(name, after[name], tools);
+    return before
+      ? tools.t('timeline.change', { field, before: written(name, before[name], tools), after: now })
+      : `${field}: ${now}`;
+  });
+}
+
+function versionOf(key, field, { value, by, at }, tools) {
+  const shown = field === 'sourceId' ? tools.t('leads.field.source') : written(field, value, tools);
+  return tools.t(key, { value: shown, by, when: tools.format.dateTime(at) });
+}
+
 export const LEAD_TIMELINE = {
+  'lead.edited': ({ data }, tools) => ({
+    icon: 'pencil',
+    tone: 'grey',
+    title: tools.t('timeline.edited'),
+    details: changesOf(data, tools),
+  }),
+  'lead.edit_conflict': ({ data: { field, kept, overruled } }, tools) => ({
+    icon: 'git-compare',
+    tone: 'orange',
+    title: tools.t('timeline.conflict', { field: tools.t(`leads.field.${field}`) }),
+    details: [
+      versionOf('timeline.conflictKept', field, kept, tools),
+      versionOf('timeline.conflictOverruled', field, overruled, tools),
+    ],
+  }),
+  'lead.entered_again': ({ data }, tools) => ({
+    icon: 'copy',
+    tone: 'blue',
+    title: tools.t('timeline.enteredAgain'),
+    details: [data.name, data.notes, ...changesOf(data, tools)],
+  }),
   'lead.created': ({ data, sourceName }, { t }) => ({
     icon: 'person-add',
     tone: 'blue',
@@ -62,6 +109,7 @@ export const LEAD_TIMELINE = {
     title: t(`timeline.followedUp.${data.kind}`),
     details: [
       data.note,
+      data.late && t('timeline.late'),
       data.callDurationSec > 0 &&
         t('timeline.duration', { minutes: Math.floor(data.callDurationSec / 60), seconds: data.callDurationSec % 60 }),
     ],

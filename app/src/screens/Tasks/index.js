@@ -1,1 +1,33 @@
-export default { screens: {} };
+import { STAFF } from '../../../../domain/roles';
+import { CAN_REMIND } from '../../lib/reminders';
+import { TaskReminders } from './TaskReminders';
+import { titleOf } from './TaskRow';
+import { AddTaskButton, TasksScreen } from './TasksScreen';
+
+const taskNotice =
+  (icon, tone, key) =>
+  ({ data, canOpenLead }, { t }) => ({
+    icon,
+    tone,
+    title: t(key, { title: titleOf(data, t) }),
+    open: canOpenLead ? undefined : ['Tasks'],
+  });
+
+export default {
+  screens: {
+    Tasks: {
+      path: 'tasks',
+      roles: STAFF,
+      tabFor: ['manager', 'consultant'],
+      icon: 'checkbox',
+      tone: 'orange',
+      component: TasksScreen,
+    },
+  },
+  leadActions: [AddTaskButton],
+  background: CAN_REMIND ? [TaskReminders] : [],
+  notices: {
+    'task.due': taskNotice('alarm', 'orange', 'tasks.dueNotice'),
+    'task.assigned': taskNotice('checkbox', 'blue', 'tasks.givenNotice'),
+  },
+};

@@ -1,0 +1,15 @@
+const saying =
+  (icon, tone, key) =>
+  (_notice, { t }) => ({ icon, tone, title: t(`inbox.${key}`) });
+
+export const LEAD_NOTICES = {
+  'lead.assigned': ({ data }, { t }) => ({
+    icon: 'person-add',
+    tone: 'blue',
+    title: t(data.dispatched ? 'inbox.dispatched' : 'inbox.assigned'),
+  }),
+  'lead.recalled': saying('arrow-undo', 'red', 'recalled'),
+  'lead.enquired': saying('repeat', 'blue', 'enquired'),
+  'lead.entered_again': saying('copy', 'blue', 'enteredAgain'),
+  'lead.followed_up_in_time': saying('time', 'orange', 'inTime'),
+};
