@@ -11,9 +11,9 @@ const RECORD_EVERY_MS = 100;
  */
 export function sendingJobs({ name, everyMs, claim, record }) {
   const outboxes = new WeakMap();
-  function outboxOf(context) {
-    if (!outboxes.has(context)) outboxes.set(context, { unanswered: new Set(), outcomes: [] });
-    return outboxes.get(context);
+  function outboxOf({ db }) {
+    if (!outboxes.has(db)) outboxes.set(db, { unanswered: new Set(), outcomes: [] });
+    return outboxes.get(db);
   }
 
   async function send(context) {
