@@ -22,23 +22,25 @@ export function Card({ title, action, onPress, style, children, ...props }) {
   );
 }
 
-/** The usual list row: an icon, a title, lines of detail, and `aside` on the right. */
+/** The usual list row: an icon, a title, `aside` opposite it, and lines of detail. */
 export function RowCard({ icon, tone, title, details = [], aside, onPress, children }) {
   return (
     <Card onPress={onPress}>
       <View style={styles.row}>
         {icon && <TintedIcon name={icon} tone={tone} />}
         <View style={layout.grow}>
-          <Text variant="heading" lines={2}>
-            {title}
-          </Text>
+          <View style={styles.titleLine}>
+            <Text variant="heading" lines={2}>
+              {title}
+            </Text>
+            {aside}
+          </View>
           {details.filter(Boolean).map((detail, index) => (
             <Text key={index} variant="caption">
               {detail}
             </Text>
           ))}
         </View>
-        {aside}
         {onPress && <Icon name="chevron-forward" size={16} />}
       </View>
       {children}
@@ -64,6 +66,13 @@ export function Fact({ label, value, strong, tone }) {
 const styles = StyleSheet.create({
   card: { backgroundColor: colors.card, borderRadius: radius.card, padding: space.lg, gap: space.md, ...cardShadow },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
   fact: { flexDirection: 'row', justifyContent: 'space-between', gap: space.lg },
   factLabel: { flexShrink: 0, maxWidth: '65%' },
   factValue: { textAlign: 'right' },

@@ -10,7 +10,7 @@ export function Tiles({ tiles }) {
       {tiles.map(({ label, value, tone = 'blue', onPress }) => {
         const Box = onPress ? Touchable : View;
         return (
-          <Box key={label} style={styles.tile} onPress={onPress}>
+          <Box key={label} style={[styles.tile, tiles.length === 4 && styles.paired]} onPress={onPress}>
             <Text variant="figure" tone={tone} center>
               {value}
             </Text>
@@ -26,6 +26,8 @@ export function Tiles({ tiles }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  // Four tiles wrap as two and two, not three and one.
+  paired: { flexBasis: 120 },
   tile: {
     flexGrow: 1,
     flexBasis: 88,
