@@ -16,7 +16,9 @@ export async function createServer(givenConfig) {
   const config = { ...givenConfig };
   const log = createLog(config.logLevel);
   const database = await openDatabase(config, log);
-  const context = { db: database.db, signals: database.signals, outbound: createOutbound(config), config, log };
+  const { db, signals } = database;
+  const stopper = new AbortController();
+  const context = { db, signals, outbound: createOutbound(config), config, log, stopping: stopper.signal };
   const app = await buildApp(features, context);
   const jobs = [...features.flatMap((feature) => feature.jobs ?? []), forgetOldReplies];
   let stopJobs;
@@ -40,6 +42,7 @@ export async function createServer(givenConfig) {
 
     /** Lets requests and jobs in hand finish, then closes the data. */
     async close() {
+      stopper.abort();
       await Promise.all([app.close(), stopJobs?.()]);
       context.outbound.close();
       await database.close();

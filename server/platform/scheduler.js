@@ -9,9 +9,7 @@ export const wakeJob = (tx, name) => signalAfterCommit(tx, WAKE, name);
 /** Locks up to `limit` rows that no other process is working on. They stay claimed until the transaction ends. */
 export const claim = (query, limit) => query.limit(limit).forUpdate().skipLocked().execute();
 
-function startJob({ name, everyMs, firstAfterMs, run }, serverContext) {
-  const stopper = new AbortController();
-  const context = { ...serverContext, stopping: stopper.signal };
+function startJob({ name, everyMs, firstAfterMs, run }, context) {
   let timer, running, wanted, stopped;
 
   async function work() {
@@ -47,7 +45,6 @@ function startJob({ name, everyMs, firstAfterMs, run }, serverContext) {
 
   return async () => {
     stopped = true;
-    stopper.abort();
     clearTimeout(timer);
     context.signals.off(WAKE, onSignal);
     await running;

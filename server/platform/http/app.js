@@ -8,10 +8,10 @@ import websocket from '@fastify/websocket';
 import Fastify, { LogController } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
-import { notFound } from '../errors.js';
+import { notFound, Refusal } from '../errors.js';
 import { requestSeconds } from '../metrics.js';
 import { answerError } from './error-handler.js';
-import { toJson } from './json.js';
+import { isTooDense, toJson } from './json.js';
 import { addRoutes, PUBLIC } from './routes.js';
 import { webApp } from './web-app.js';
 
@@ -79,6 +79,7 @@ export async function buildApp(features, context) {
   // An action such as sign-out has no body, yet many clients still label it JSON.
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text, done) => {
+    if (isTooDense(text)) return done(new Refusal(413, 'too_large', 'The JSON holds too many objects and lists'));
     request.rawBody = text;
     parseJson(request, text || '{}', done);
   });
