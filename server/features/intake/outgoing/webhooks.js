@@ -58,7 +58,6 @@ async function claim(tx) {
         order by due_at, id limit greatest(receiver.slots, 0) for update skip locked
       ) as due
     )) returning *`.execute(tx);
-  if (rows.length > 0) wakeJob(tx, `${DELIVERY_JOB}-answers`);
   return {
     requests: rows.map((delivery) => ({
       ...requestFor(byId.get(delivery.integrationId), webhookIdOf(delivery), delivery),
