@@ -9,6 +9,7 @@ jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true), useLinkin
 
 global.WebSocket = require('ws');
 
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
 jest.mock('expo-contacts', () => ({ requestPermissionsAsync: jest.fn(), Contact: { presentPicker: jest.fn() } }));
 jest.mock('expo-notifications', () => {
@@ -32,3 +33,7 @@ global.setTimeout = Object.assign((...args) => {
   const timer = startTimer(...args);
   return args[1] >= 500 ? timer.unref() : timer;
 }, startTimer);
+
+// The real server answers and pushes when it will, so no test can wrap those updates in act().
+const logError = console.error;
+console.error = (message, ...rest) => /not wrapped in act/.test(message) || logError(message, ...rest);

@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
@@ -22,6 +22,9 @@ import { ActiveFilters, FILTER_NAMES, FilterSheet } from './LeadFilters';
 import { LeadRow } from './LeadRow';
 import { LeadTableHead, LeadTableRow } from './LeadTable';
 import { searchSavedLeads } from './savedLeads';
+
+// Scrolling draws only the rows that enter. Each load redraws the others through `asOf`, so their times move on.
+const [CardRow, TableRow] = [memo(LeadRow), memo(LeadTableRow)];
 
 /** With no connection, a search of all leads looks through the ones on the device. */
 function useLeadList(view, filters) {
@@ -49,7 +52,7 @@ export function LeadListScreen({ title, views }) {
 
   const narrow = (params) => navigation.setParams(params);
   const add = <Button icon="add" title={t('common.add')} onPress={() => open('LeadEntry')} />;
-  const Row = isWide ? LeadTableRow : LeadRow;
+  const Row = isWide ? TableRow : CardRow;
   const count =
     leads.data && t(leads.hasNextPage ? 'leads.countAndMore' : 'leads.count', { count: leads.items.length });
   const empty = isEverything ? (
@@ -104,7 +107,9 @@ export function LeadListScreen({ title, views }) {
             <UnsentCard key={entry.id} entry={entry} onPress={() => open('Lead', { id: entry.id })} />
           ))
         }
-        row={(lead) => <Row lead={lead} selection={role === 'consultant' ? undefined : selection} />}
+        row={(lead) => (
+          <Row lead={lead} asOf={leads.fulfilledTimeStamp} selection={role === 'consultant' ? undefined : selection} />
+        )}
         empty={unsent.length > 0 ? null : empty}
       />
       {isFiltering && <FilterSheet filters={filters} onChange={narrow} onClose={() => setFiltering(false)} />}

@@ -32,24 +32,26 @@ export function LeadRow({ lead, selection }) {
   const { standing, holder, isTicked, presses } = useLeadRow(lead, selection);
   return (
     <SwipeActions lead={lead} enabled={!selection?.isActive}>
-      <Card style={[styles.card, isTicked && styles.ticked]} testID="lead-row">
-        <LeadAvatar lead={lead} selection={selection} />
-        <Touchable style={[layout.grow, layout.tight]} {...presses}>
-          <Text variant="heading" lines={1}>
-            {lead.name}
-          </Text>
-          <View style={layout.wrap}>
-            <LeadBadges lead={lead} />
-          </View>
-          <Text variant="caption" lines={1}>
-            {joinParts(holder, lead.model, lead.sourceName)}
-          </Text>
-          <Text variant="caption" tone={standing.tone} lines={2}>
-            {standing.text}
-          </Text>
-        </Touchable>
-        <CallButton lead={lead} />
-      </Card>
+      {(isSwiping) => (
+        <Card style={[styles.card, isTicked && styles.ticked]} testID="lead-row">
+          <LeadAvatar lead={lead} selection={selection} />
+          <Touchable style={[layout.grow, layout.tight]} {...(!isSwiping && presses)}>
+            <Text variant="heading" lines={1}>
+              {lead.name}
+            </Text>
+            <View style={layout.wrap}>
+              <LeadBadges lead={lead} />
+            </View>
+            <Text variant="caption" lines={1}>
+              {joinParts(holder, lead.model, lead.sourceName)}
+            </Text>
+            <Text variant="caption" tone={standing.tone} lines={2}>
+              {standing.text}
+            </Text>
+          </Touchable>
+          <CallButton lead={lead} />
+        </Card>
+      )}
     </SwipeActions>
   );
 }

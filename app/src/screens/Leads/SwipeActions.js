@@ -11,7 +11,10 @@ import { LoseSheet } from './LoseSheet';
 
 const ACTION_WIDTH = 96;
 
-/** Swiping right logs a follow-up, and swiping left marks the lead lost. Both are also buttons on the lead's screen. */
+/**
+ * Swiping right logs a follow-up, and swiping left marks the lead lost. Both are also buttons on the lead's screen.
+ * `children(isSwiping)` draws the row, which must ignore the click that ends a drag with a mouse.
+ */
 export function SwipeActions({ lead, enabled, children }) {
   const { t } = useTranslation();
   const openFollowUp = useFollowUpForm();
@@ -49,7 +52,7 @@ export function SwipeActions({ lead, enabled, children }) {
         onSwipeableClose={() => setSwiping(false)}
         onSwipeableOpen={act}
       >
-        {children}
+        {children(isSwiping)}
       </Swipeable>
       {isLosing && <LoseSheet lead={lead} onClose={() => setLosing(false)} />}
     </>
