@@ -55,7 +55,7 @@ function SaleLine({ of, record, title, detail }) {
         <Text variant="strong">{title}</Text>
         <Text variant="caption">{joinParts(carName(record), detail)}</Text>
       </View>
-      <StatusBadge of={of} status={record.status} />
+      <StatusBadge of={of} status={record.isOrdered ? 'ordered' : record.status} />
     </Touchable>
   );
 }

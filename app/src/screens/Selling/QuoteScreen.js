@@ -1,10 +1,10 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { isOfferable } from '../../../../domain/quote';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Card, Fact } from '../../components/Card';
+import { Card } from '../../components/Card';
 import { Loaded } from '../../components/QueryStates';
 import { Screen } from '../../components/Screen';
 import { ShareLinkButton } from '../../components/ShareLinkButton';
@@ -17,6 +17,7 @@ import { useProfile } from '../../redux/session';
 import { joinParts } from '../../utils/joinParts';
 import { useFormat } from '../../utils/useFormat';
 import { carName } from './carName';
+import { QuoteLines } from './QuoteLines';
 import { Total } from './Total';
 
 const NOTICES = {
@@ -30,17 +31,12 @@ function CustomerCopy({ quote, name }) {
   const { t } = useTranslation();
   const { money, date } = useFormat();
   return (
-    <Card title={joinParts(quote.storeName, name)}>
+    <Card title={joinParts(quote.storeName, name)} style={styles.flat}>
       <View>
         <Text variant="figure">{carName(quote)}</Text>
         <Text variant="caption">{joinParts(t('quote.for', { name: quote.leadName }), date(quote.updatedAt))}</Text>
       </View>
-      <Fact label={t('quote.basePrice')} value={money(quote.basePrice)} />
-      {quote.accessories.map((accessory, index) => (
-        <Fact key={index} label={accessory.name} value={money(accessory.price)} />
-      ))}
-      {quote.fees > 0 && <Fact label={t('quote.fees')} value={money(quote.fees)} />}
-      {quote.discount > 0 && <Fact label={t('quote.discount')} value={money(-quote.discount)} tone="green" />}
+      <QuoteLines quote={quote} />
       <Total label={t('quote.total')} value={money(quote.total)} />
       {quote.ownerName && <Text variant="caption">{t('quote.consultant', { name: quote.ownerName })}</Text>}
     </Card>
@@ -115,3 +111,6 @@ export function QuoteScreen({ route }) {
     </Screen>
   );
 }
+
+// The web's image capture paints a shadow over the card's content.
+const styles = StyleSheet.create({ flat: { boxShadow: 'none' } });

@@ -3,7 +3,7 @@ import { Badge } from '../../components/Badge';
 
 const TONES = {
   vehicle: { in_stock: 'green', reserved: 'orange', sold: 'grey' },
-  quote: { ready: 'blue', pending: 'orange', approved: 'green', rejected: 'red' },
+  quote: { ready: 'blue', pending: 'orange', approved: 'green', rejected: 'red', ordered: 'grey' },
   testDrive: { booked: 'blue', signed: 'teal', rated: 'green', cancelled: 'grey' },
   order: { pending_approval: 'orange', confirmed: 'blue', ready: 'teal', delivered: 'green', cancelled: 'grey' },
 };

@@ -1,18 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Fact } from '../../components/Card';
+import { Text } from '../../components/Text';
 import { layout } from '../../constants/theme';
+import { joinParts } from '../../utils/joinParts';
 import { useFormat } from '../../utils/useFormat';
 import { carName } from './carName';
+import { QuoteLines } from './QuoteLines';
 
-function Deal({ details, children }) {
+function Deal({ figures, note }) {
   const { t } = useTranslation();
   const { money } = useFormat();
   return (
     <View style={layout.tight}>
-      <Fact label={carName(details)} value={money(details.basePrice)} />
-      {children}
-      <Fact label={t('quote.total')} value={money(details.total)} strong />
+      <Text variant="strong">{carName(figures)}</Text>
+      <QuoteLines quote={figures} />
+      <Fact label={t('quote.total')} value={money(figures.total)} strong />
+      <Text variant="caption">{note}</Text>
     </View>
   );
 }
@@ -20,21 +24,9 @@ function Deal({ details, children }) {
 export function DiscountDetails({ approval: { details } }) {
   const { t } = useTranslation();
   const { money } = useFormat();
-  return (
-    <Deal details={details}>
-      <Fact label={t('quote.discount')} value={money(details.discount)} tone="orange" />
-      <Fact label={t('quote.threshold')} value={money(details.threshold)} />
-    </Deal>
-  );
+  return <Deal figures={details} note={t('quote.thresholdHint', { amount: money(details.threshold) })} />;
 }
 
 export function OrderDetails({ approval: { details } }) {
-  const { t } = useTranslation();
-  const { money } = useFormat();
-  return (
-    <Deal details={details}>
-      <Fact label={details.colour} value={details.vin} />
-      <Fact label={t('quote.discount')} value={details.discount > 0 ? money(details.discount) : null} />
-    </Deal>
-  );
+  return <Deal figures={details} note={joinParts(details.colour, details.vin)} />;
 }

@@ -37,8 +37,8 @@ test('with the camera denied, a delivery goes ahead with a note in place of the 
   const { consultant, post, car, ids } = await openShowroom();
   const quote = await post('/quotes', { ...ids, vehicleModel: car.model, trim: car.trim });
   const order = await post('/orders', { ...ids, quoteId: quote.id });
-  await ask(adminToken, 'POST', `/approvals/${order.approvalId}/approve`);
-  await post(`/orders/${order.id}/ready`);
+  await ask(adminToken, 'POST', `/approvals/${order.approvalId}/approve`, {});
+  await post(`/orders/${order.id}/ready`, {});
 
   await openApp(consultant);
   for (const text of ['Menu', 'Orders', 'Maya Patel', 'Deliver', 'Take photo']) await tap(text);
