@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { layout, space } from '../constants/theme';
 import { LoadFailure, Loading } from './QueryStates';
@@ -7,6 +7,13 @@ import { LoadFailure, Loading } from './QueryStates';
 export function PagedList({ query, row, empty, header, dense, keyOf = (item) => String(item.id) }) {
   const [isPulled, setPulled] = useState(false);
   const { items, data, error, hasNextPage, isFetching } = query;
+
+  // A FlatList refuses a callback that changes, and a screen may swap its query.
+  const latestQuery = useRef(query);
+  useEffect(() => {
+    latestQuery.current = query;
+  });
+  const reportRowsInView = useCallback((change) => latestQuery.current.onRowsInView?.(change), []);
 
   async function refresh() {
     setPulled(true);
@@ -20,7 +27,7 @@ export function PagedList({ query, row, empty, header, dense, keyOf = (item) => 
       keyExtractor={keyOf}
       renderItem={({ item }) => row(item)}
       contentContainerStyle={[layout.content, dense && styles.dense]}
-      onViewableItemsChanged={query.onRowsInView}
+      onViewableItemsChanged={reportRowsInView}
       keyboardShouldPersistTaps="handled"
       windowSize={7}
       tabIndex={0}
