@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import { DAY, dayOf, MINUTE } from '../domain/calendar.js';
 import { clock } from '../server/platform/clock.js';
+import { addOrder } from '../server/testing/selling.js';
 import { worldForFile } from '../server/testing/world.js';
 import { browserForFile } from './support/browser.js';
 
@@ -24,7 +25,7 @@ clock.reset();
 
 test('an admin goes from the funnel to one store, its rows, a file and a lead', async () => {
   const person = await openAs(world.admin, { path: 'reports' });
-  await person.sees('First contacts · 25%');
+  await person.sees('Contacted · 25%');
   await person.screenshot('reports');
   await person.tap(/Lead counts/);
   await person.page.getByLabel('Leads received by day').waitFor();
@@ -70,4 +71,18 @@ test('a wide screen shows the rows as a table', async () => {
   await person.sees(/^Consultant$/);
   await person.sees('Omar Reyes');
   await person.screenshot('report-rows-wide');
+});
+
+test('a consultant sees only their own orders, and a row opens its order', async () => {
+  const [own, other] = [await world.addStore(), await world.addStore()];
+  await addOrder(world, other);
+  const order = await addOrder(world, own, { lead: await world.addLead(own.consultant, { name: 'Lena Hart' }) });
+  const person = await openAs(own.consultant, { path: 'reports/orders', viewport: { width: 360, height: 640 } });
+  await person.sees('By model');
+  await person.screenshot('report-orders');
+  await person.tap(/^Aster/);
+  await person.sees('1 row · Aster');
+  await person.screenshot('report-order-rows');
+  await person.tapText('Lena Hart');
+  await person.page.waitForURL(`**/orders/${order.id}`);
 });

@@ -11,6 +11,8 @@ export const MEASURES = {
     owner: ['created', 'assigned'],
     kind: 'source',
   },
+  // Like `received`: a lead that reaches a second store counts again there, but not again in the network.
+  contacted: { facts: ['firstEverContact'], store: ['firstContact'], owner: ['firstContact'] },
   receptions: { facts: ['reception'], kind: 'reception' },
   followUps: { facts: ['followUp'], kind: 'contact' },
   firstContacts: { facts: ['firstContact'], amount: 'seconds' },
@@ -29,7 +31,7 @@ export const MEASURES = {
 
 /** Each report's measures. Its total, chart and rows are of the first, unless another is asked for. */
 export const REPORTS = {
-  funnel: ['received', 'firstContacts', 'testDrives', 'orders', 'deliveries'],
+  funnel: ['received', 'contacted', 'testDrives', 'orders', 'deliveries'],
   leads: ['received'],
   reception: ['receptions'],
   'follow-ups': ['followUps', 'firstContacts', 'misses', 'recalls'],

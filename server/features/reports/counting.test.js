@@ -122,3 +122,18 @@ test("a report is refused outside the caller's scope, and bad filters are named"
     assert.deepEqual([status, Object.keys(body.fields)], [400, [field]]);
   }
 });
+
+test("a lead contacted by two stores in turn counts in each store's funnel, and once in the network's", async () => {
+  const [first, second] = [await world.addStore(), await world.addStore()];
+  const contactedFor = async (user) => (await read(user, 'funnel', { measure: 'contacted' })).total;
+  const before = await contactedFor(admin);
+  const { id: leadId } = await world.addLead(first.consultant);
+  await first.consultant.post('/follow-ups', { leadId, type: 'call', note: 'Spoke' });
+  await admin.post('/leads/recall', { leadIds: [leadId], reason: 'Moved away' });
+  await admin.post('/leads/dispatch', { leadIds: [leadId], storeId: second.id });
+  await second.manager.post('/follow-ups', { leadId, type: 'call', note: 'Spoke' });
+  assert.deepEqual(
+    [await contactedFor(first.manager), await contactedFor(second.manager), await contactedFor(admin)],
+    [1, 1, before + 1],
+  );
+});

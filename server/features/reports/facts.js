@@ -10,6 +10,10 @@ const ofDrive = (value) =>
 const driveScore = ofDrive(sql`(select avg(answer) from unnest(satisfaction) as answer)`);
 const leadSource = sql`(select source_id::text from leads where leads.id = events.lead_id)`;
 
+const isFirstContact = sql`${data('secondsToFirstContact')} is not null`;
+const wasContactedBefore = sql`exists (
+  select from events as earlier
+  where earlier.lead_id = events.lead_id and earlier.id < events.id and earlier.data ->> 'secondsToFirstContact' is not null)`;
 const isVisit = sql`${isType('lead.followed_up')} and ${data('kind')} = 'visit'`;
 const isWalkIn = sql`${isType('lead.created')} and events.store_id is not null and ${data('submitted')} is null and exists (
   select from sources where sources.id = (${data('sourceId')})::uuid and sources.channel = 'offline')`;
@@ -24,7 +28,8 @@ const FACTS = {
   assigned: { when: isType('lead.assigned'), kind: leadSource },
   reception: { when: sql`(${isWalkIn}) or (${isVisit})`, kind: sql`coalesce(${data('kind')}, 'walk_in')` },
   followUp: { when: isType('lead.followed_up'), kind: data('kind') },
-  firstContact: { when: sql`${data('secondsToFirstContact')} is not null`, amount: data('secondsToFirstContact') },
+  firstEverContact: { when: sql`case when ${isFirstContact} then not ${wasContactedBefore} end` },
+  firstContact: { when: isFirstContact, amount: data('secondsToFirstContact') },
   miss: { when: isType('lead.deadline_missed') },
   recall: {
     when: isType('lead.recalled'),

@@ -200,3 +200,20 @@ test('an export of leads imports again with the same name, phone and notes, and 
     assert.equal((await read(importer, 'reception')).total, 0);
   }
 });
+
+test('erasing a customer changes no figure, whether or not their events had been counted', async () => {
+  const scene = await addScene();
+  const buy = (name) => order(scene, scene.consultant, name, { to: 'delivered' });
+  const counted = await buy('Ann');
+  await read(admin, 'orders');
+  const uncounted = await buy('Bob');
+  for (const { leadId } of [counted, uncounted]) await admin.post(`/leads/${leadId}/customer/erase`);
+
+  const { measures, kinds, rows } = await read(scene.manager, 'funnel');
+  assert.deepEqual(
+    Object.values(measures).map(({ count }) => count),
+    [2, 2, 0, 2, 2],
+  );
+  assert.deepEqual([countsOf({ kinds }), measures.deliveries.amount], [{ Website: 2 }, 60_000]);
+  assert.doesNotMatch(JSON.stringify(rows), /Ann|Bob|\+1202/);
+});

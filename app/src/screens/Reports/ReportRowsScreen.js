@@ -116,7 +116,8 @@ export function ReportRowsScreen() {
       footer={footer}
     >
       <PagedList
-        query={report ? rows : { ...figures, items: [] }}
+        // Rows are worded by the report, so the list shows its loading and failure first.
+        query={report ? rows : { ...figures, items: [], onRowsInView: rows.onRowsInView }}
         header={header}
         row={(row) => <Row row={row} report={report} />}
         empty={<Empty icon="stats-chart-outline" title={t('reports.nothing')} hint={t('reports.nothingHint')} />}

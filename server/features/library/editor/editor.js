@@ -24,12 +24,13 @@ const htmlOfEditor = () => (quill.getText().trim() ? quill.getSemanticHTML().rep
 function start({ data, origin }) {
   if (!phone && origin !== window.origin) return;
   const { html, label } = JSON.parse(data);
-  Object.assign(quill.root, { role: 'textbox', ariaMultiLine: 'true', ariaLabel: label });
+  quill.root.ariaLabel = label;
   quill.setContents(quill.clipboard.convert({ html }), 'silent');
   quill.history.clear();
   quill.enable();
 }
 
+Object.assign(quill.root, { role: 'textbox', ariaMultiLine: 'true', ariaLabel: window.document.title });
 quill.disable();
 quill.on('text-change', () => tellApp({ type: 'changed', html: htmlOfEditor() }));
 // Android sends the app's messages to the document, and only capturing hears those on the window.
