@@ -3,7 +3,9 @@ import { test } from 'node:test';
 import { HOUR } from '../domain/calendar.js';
 import { freePort } from './platform/free-port.js';
 import { runCommand } from './testing/command.js';
+import { openProvider } from './testing/provider.js';
 import { openSocket } from './testing/sockets.js';
+import { eventually } from './testing/waiting.js';
 import { newPhone, worldForFile } from './testing/world.js';
 
 const world = await worldForFile({ live: true });
@@ -74,4 +76,14 @@ test('an outside lead is scored, called, dispatched, assigned and followed up', 
     'lead.assigned',
     'lead.followed_up',
   ]);
+});
+
+test("a running server records a provider's answer to its request", async () => {
+  const { consultant, id: storeId } = await world.addStore();
+  await world.admin.patch('/settings', { callingHours: { from: '00:00', to: '24:00' } });
+  const provider = await openProvider(world);
+  provider.statusFor = () => 503;
+  const { id } = await provider.addPackage({ storeId });
+  await consultant.post('/robot-calls', { leadId: (await world.addLead(consultant)).id });
+  assert.equal(await eventually(async () => (await world.admin.get(`/packages/${id}`)).lastFault), 'HTTP 503');
 });

@@ -4,6 +4,7 @@ import { CALL_RESULTS } from '../../../domain/lifecycle.js';
 import { minutesLeft } from '../../../domain/packages.js';
 import { clock } from '../../platform/clock.js';
 import { idsOf } from '../../platform/collections.js';
+import { countUpTo } from '../../platform/database/counting.js';
 import { mapPage, pageOf } from '../../platform/database/paging.js';
 import { isAny } from '../../platform/database/rows.js';
 import { loadNetwork } from '../accounts/network.js';
@@ -79,13 +80,8 @@ export async function listCalls(db, caller, { leadId, view, ...page }) {
 
 /** Counts up to a limit, so that a long queue costs no more than a short one. */
 export async function countUpToLimit(db, query) {
-  const limited = query.select(sql`1`.as('one')).limit(COUNT_LIMIT);
-  return (
-    await db
-      .selectFrom(limited.as('limited'))
-      .select(sql`count(*)`.as('count'))
-      .executeTakeFirst()
-  ).count;
+  const { count } = await db.selectNoFrom(countUpTo(query, COUNT_LIMIT).as('count')).executeTakeFirst();
+  return count;
 }
 
 export async function readConsole(db, caller, robot) {
