@@ -9,7 +9,7 @@ import { addOrder, addVehicle, PNG, uploadOf } from './testing/selling.js';
 import { newPhone, worldForFile } from './testing/world.js';
 
 const METRICS_TOKEN = 'made-up-token-for-a-scraper';
-const world = await worldForFile({ config: { metricsToken: METRICS_TOKEN } });
+const world = await worldForFile({ config: { metricsToken: METRICS_TOKEN, trustProxy: ['127.0.0.1'] } });
 const operations = operationsOf(await world.nobody.get('/openapi.json'));
 const [store, rival] = [await world.addStore(), await world.addStore()];
 
@@ -139,4 +139,19 @@ test('replies carry security headers, refusals too', async () => {
   assert.equal(headers['x-content-type-options'], 'nosniff');
   assert.match(headers['content-security-policy'], /frame-ancestors 'self'/);
   assert.match(headers['strict-transport-security'], /max-age/);
+});
+
+test('sign-in limits follow the forwarded address only when a trusted proxy sends it', async () => {
+  async function triesLeft(remoteAddress, forwardedFor) {
+    const request = { method: 'POST', url: '/auth/login', remoteAddress, headers: { 'x-forwarded-for': forwardedFor } };
+    return (await world.server.app.inject(request)).headers['x-ratelimit-remaining'];
+  }
+  assert.deepEqual(
+    [await triesLeft('127.0.0.1', '192.0.2.1'), await triesLeft('127.0.0.1', '192.0.2.2')],
+    ['599', '599'],
+  );
+  assert.deepEqual(
+    [await triesLeft('192.0.2.9', '192.0.2.3'), await triesLeft('192.0.2.9', '192.0.2.4')],
+    ['599', '598'],
+  );
 });
