@@ -6,7 +6,7 @@ import { browserForFile } from './support/browser.js';
 
 // The smallest phone, unless VIEWPORT asks for another size, such as 1280x800.
 const [width, height] = (process.env.VIEWPORT ?? '360x640').split('x').map(Number);
-const UNTRANSLATED = /(?<![\w@./:-])[a-z][A-Za-z]+(\.[a-zA-Z_]+){2,}(?![\w@/])|\{\{|\bundefined\b|\bNaN\b/;
+const UNTRANSLATED = /(?<![\w@./:-])[A-Za-z]{2,}(\.[a-zA-Z_]+){2,}(?![\w@/])|\{\{|\bundefined\b|\bNaN\b/;
 
 const tour = await openTour();
 const openAs = await browserForFile(tour);

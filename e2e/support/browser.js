@@ -43,10 +43,21 @@ function asPerson(page, url) {
   return person;
 }
 
-/**
- * A browser for the test file. It gives `openAs(user, { path, ...contextOptions })`, which opens the app signed in,
- * or signed out with no user. A test fails if a page throws or asks another host for anything.
- */
+/** Opens the app signed in as `user`, or signed out with none. `onFault` hears of page errors and outside requests. */
+export async function openAppAs(browser, url, user, { path, onFault = console.error, ...options } = {}) {
+  const session = user && { server: url, token: user.token, profile: await user.get('/auth/me') };
+  const localStorage = session ? [{ name: 'session', value: JSON.stringify(session) }] : [];
+  const storageState = { cookies: [], origins: [{ origin: url, localStorage }] };
+  const context = await browser.newContext({ viewport: PHONE, storageState, ...options });
+  context.setDefaultTimeout(PATIENCE_MS);
+  context.on('weberror', (fault) => onFault(fault.error().stack));
+  context.on('request', (request) => /^https?:\/\/(?!127\.0\.0\.1)/.test(request.url()) && onFault(request.url()));
+  const person = asPerson(await context.newPage(), url);
+  await person.visit(path);
+  return person;
+}
+
+/** A browser for the test file, as `openAs(user, { path, ...contextOptions })`. Any fault fails the test. */
 export async function browserForFile(world, launchArguments) {
   const browser = await launchChromium(launchArguments);
   const faults = [];
@@ -55,23 +66,5 @@ export async function browserForFile(world, launchArguments) {
     assert.deepEqual(faults.splice(0), []);
   });
   after(() => browser.close());
-
-  return async function openAs(user, { path, ...options } = {}) {
-    const session = user && { server: world.url, token: user.token, profile: await user.get('/auth/me') };
-    const localStorage = session ? [{ name: 'session', value: JSON.stringify(session) }] : [];
-    const context = await browser.newContext({
-      viewport: PHONE,
-      storageState: { cookies: [], origins: [{ origin: world.url, localStorage }] },
-      ...options,
-    });
-    context.setDefaultTimeout(PATIENCE_MS);
-    context.on('weberror', (fault) => faults.push(fault.error().stack));
-    context.on(
-      'request',
-      (request) => /^https?:\/\/(?!127\.0\.0\.1)/.test(request.url()) && faults.push(request.url()),
-    );
-    const person = asPerson(await context.newPage(), world.url);
-    await person.visit(path);
-    return person;
-  };
+  return (user, options) => openAppAs(browser, world.url, user, { ...options, onFault: (fault) => faults.push(fault) });
 }
