@@ -137,7 +137,7 @@ test('three leads are assigned in five taps, and reach the inbox, the tasks and 
   await person.sees('New assigned leads');
   await person.screenshot('home');
   await person.tap('Inbox, 3 unread');
-  await person.sees('A lead was assigned to you');
+  await person.sees('Assigned to you');
   await person.screenshot('inbox');
   await person.tap('Back');
   await person.control('Inbox, 0 unread').waitFor();

@@ -45,7 +45,7 @@ create table leads (
 );
 create index leads_newest on leads (created_at, id);
 create index leads_by_store on leads (store_id, created_at, id) where store_id is not null;
-create index leads_by_store_and_status on leads (store_id, status, created_at, id) where store_id is not null;
+create index leads_by_status_and_store on leads (status, store_id, created_at, id) where store_id is not null;
 create index leads_in_pool on leads (status, created_at, id) where store_id is null;
 -- A store's open leads, which stay few while its closed ones pile up.
 create index leads_being_worked on leads (store_id, owner_id, created_at, id) where next_follow_up_at is not null;

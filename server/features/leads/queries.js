@@ -71,6 +71,9 @@ export const leadsInScope = (query, caller) =>
 
 const isOpenLead = isAny('leads.status', OPEN_STATUSES);
 const isInPool = sql`leads.store_id is null and ${isOpenLead}`;
+/** Stores and the pool each have their own index by status, and only this spelling lets the planner use both. */
+const hasStatusAnywhere = (status) =>
+  sql`(leads.store_id is null and leads.status = ${status} or leads.store_id is not null and leads.status = ${status})`;
 
 /** Named sets of leads. Home counts them and the list shows them, so the two always agree. */
 export const VIEWS = {
@@ -90,8 +93,9 @@ export const VIEWS = {
 /** The leads that the caller may see, with the fields of a list row. */
 export const listedLeads = (db, caller) => leadsInScope(selectLeads(db, LISTED), caller);
 
-export async function listLeads(db, caller, { q, tag, view, pool, limit, cursor, ...exact }) {
+export async function listLeads(db, caller, { q, status, tag, view, pool, limit, cursor, ...exact }) {
   let leads = whereGiven(listedLeads(db, caller), exact);
+  if (status) leads = leads.where(caller.role === 'admin' ? hasStatusAnywhere(status) : sql`leads.status = ${status}`);
   if (pool) leads = leads.where(isInPool);
   if (view) leads = leads.where(VIEWS[view]());
   // The first condition lets the planner use the index, which leaves out leads with no tags.

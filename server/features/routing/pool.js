@@ -4,6 +4,7 @@ import { FOLLOWED_UP_IN_TIME } from '../../../domain/dispatch.js';
 import { canMove, OPEN_STATUSES } from '../../../domain/lifecycle.js';
 import { clock } from '../../platform/clock.js';
 import { idsOf, indexBy } from '../../platform/collections.js';
+import { countUpTo } from '../../platform/database/counting.js';
 import { isAny } from '../../platform/database/rows.js';
 import { conflict } from '../../platform/errors.js';
 import { loadNetwork } from '../accounts/network.js';
@@ -27,10 +28,7 @@ export async function readWaitingLeads(db, caller) {
       sql`not exists (select from robot_calls where lead_id = leads.id and result = 'pending' and coalesce(due_at, requested_at) > ${longAgo})`,
     )
     .orderBy('statusSince');
-  const { count } = await db
-    .selectFrom(waiting.clearSelect().select('leads.id').limit(COUNT_LIMIT).as('counted'))
-    .select(db.fn.countAll().as('count'))
-    .executeTakeFirstOrThrow();
+  const { count } = await db.selectNoFrom(countUpTo(waiting, COUNT_LIMIT).as('count')).executeTakeFirstOrThrow();
   const oldest = (await waiting.limit(1).executeTakeFirst()) ?? null;
   return { count, countLimit: COUNT_LIMIT, minutes: poolAlertMinutes, oldest };
 }

@@ -30,6 +30,7 @@ export function TaskRow({ task }) {
     ({ kind, leadId, refusal }) => kind === 'followUp' && leadId === task.leadId && !refusal,
   );
   const done = task.done || (!isManual && isLogged);
+  const isFinal = !isManual && (done || !lead);
   const isOverdue = !done && new Date(dueAt) <= new Date();
   const [heading, detail] = isManual || !lead ? [titleOf(task, t), lead?.name] : [lead.name, titleOf(task, t)];
   const when = task.done
@@ -44,7 +45,7 @@ export function TaskRow({ task }) {
         label={t('tasks.tick', { title: heading })}
         icon={done ? 'checkmark' : 'ellipse-outline'}
         tone={done ? 'green' : 'grey'}
-        {...(!isManual && (done || !lead) && { disabled: true })}
+        {...(isFinal && { disabled: true })}
         onPress={() => (isManual ? changeTask({ id, done: !done }) : openFollowUp(lead))}
       />
       <Touchable
