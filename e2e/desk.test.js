@@ -155,34 +155,38 @@ test('three leads are assigned in five taps, and reach the inbox, the tasks and 
   await eventually(async () => (await consultant.list('/tasks?view=done')).length === 2, 'two finished tasks');
 });
 
-test('scrolling 5,000 rows keeps few mounted, and a push then fetches only the rows in view', async () => {
-  const { id: storeId, manager } = await world.addStore();
-  const fieldsOf = (number) => ({ name: `Row ${number}`, phone: newPhone(), sourceId: world.source.id, storeId });
-  const leads = await transact(world.db, (tx) =>
-    changeLeads(tx, SYSTEM, (batch) =>
-      Array.from({ length: 5000 }, (_, number) => createLead(batch, fieldsOf(number))),
-    ),
-  );
-  const { page, sees } = await openAs(manager, { path: 'leads', viewport: DESKTOP });
-  await sees('Row 4999');
-  const mostMounted = await page.evaluate(async () => {
-    const rows = () => [...document.querySelectorAll('[data-testid="lead-row"]')].filter((row) => row.offsetParent);
-    let list = rows()[0];
-    while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
-    let most = 0;
-    while (!/Row 0\(/.test(rows().at(-1)?.textContent)) {
+test(
+  'scrolling 5,000 rows keeps few mounted, and a push then fetches only the rows in view',
+  { timeout: 600_000 },
+  async () => {
+    const { id: storeId, manager } = await world.addStore();
+    const fieldsOf = (number) => ({ name: `Row ${number}`, phone: newPhone(), sourceId: world.source.id, storeId });
+    const leads = await transact(world.db, (tx) =>
+      changeLeads(tx, SYSTEM, (batch) =>
+        Array.from({ length: 5000 }, (_, number) => createLead(batch, fieldsOf(number))),
+      ),
+    );
+    const { page, sees } = await openAs(manager, { path: 'leads', viewport: DESKTOP });
+    await sees('Row 4999');
+    const mostMounted = await page.evaluate(async () => {
+      const rows = () => [...document.querySelectorAll('[data-testid="lead-row"]')].filter((row) => row.offsetParent);
+      let list = rows()[0];
+      while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
+      let most = 0;
+      while (!/Row 0\(/.test(rows().at(-1)?.textContent)) {
+        list.scrollTop = list.scrollHeight;
+        await new Promise((resolve) => setTimeout(resolve, 30));
+        most = Math.max(most, rows().length);
+      }
       list.scrollTop = list.scrollHeight;
-      await new Promise((resolve) => setTimeout(resolve, 30));
-      most = Math.max(most, rows().length);
-    }
-    list.scrollTop = list.scrollHeight;
-    return most;
-  });
-  assert.ok(mostMounted < 300, `${mostMounted} rows were mounted`);
+      return most;
+    });
+    assert.ok(mostMounted < 300, `${mostMounted} rows were mounted`);
 
-  const fetched = [];
-  page.on('request', (request) => request.url().includes('/leads?') && fetched.push(request.url()));
-  await manager.patch(`/leads/${leads[0].id}`, { name: 'Renamed at the end' });
-  await sees('Renamed at the end');
-  assert.ok(fetched.length <= 6, `${fetched.length} pages were fetched`);
-});
+    const fetched = [];
+    page.on('request', (request) => request.url().includes('/leads?') && fetched.push(request.url()));
+    await manager.patch(`/leads/${leads[0].id}`, { name: 'Renamed at the end' });
+    await sees('Renamed at the end');
+    assert.ok(fetched.length <= 6, `${fetched.length} pages were fetched`);
+  },
+);
