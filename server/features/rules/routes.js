@@ -8,19 +8,35 @@ import {
   ratingRuleSchema,
   sourceSchema,
 } from '../../../domain/schemas/rules.js';
-import { findRow } from '../../platform/database/rows.js';
+import { findRow, updateRow } from '../../platform/database/rows.js';
 import { conflict, invalid } from '../../platform/errors.js';
-import { editableTable } from '../../platform/http/editable-table.js';
+import { editableTable, recordChange } from '../../platform/http/editable-table.js';
 import { listChanges, RULE_TABLES } from './changes.js';
 import { readConversion } from './conversion.js';
 import { withPlacing } from './dispatch-order.js';
 import { tryDispatchRule, tryRatingRule, trySource } from './trials.js';
 
+const lockRuleOf = (tx, rating) =>
+  tx.selectFrom('followUpRules').selectAll().where('rating', '=', rating).forUpdate().executeTakeFirstOrThrow();
+
 async function requireOneRuleARating(tx, { id, rating }) {
-  const existing = await tx.selectFrom('followUpRules').select('id').where('rating', '=', rating).executeTakeFirst();
+  const existing = await lockRuleOf(tx, rating);
   if (existing.id !== id)
     throw conflict('rule_exists', `Rating ${rating} has a rule: change that one`, { id: existing.id });
 }
+
+/** Every rating always has one rule, so a posted rule takes the place of its rating's. */
+async function replaceFollowUpRule(tx, { caller, body }) {
+  const before = await lockRuleOf(tx, body.rating);
+  const saved = await updateRow(tx, 'followUpRules', before.id, body);
+  await recordChange(tx, caller, 'followUpRules', before, saved);
+  return saved;
+}
+
+const withReplacing = (route) =>
+  route.method === 'POST'
+    ? { ...route, summary: "Replace a rating's follow-up rule", write: replaceFollowUpRule }
+    : route;
 
 async function requireKnownTargets(tx, { storeId, sourceId }) {
   if (!(await findRow(tx, 'stores', storeId))) throw invalid({ storeId: 'No such store' });
@@ -66,7 +82,7 @@ export const routes = [
     writers: ADMINS,
     orderBy: ['rating'],
     check: requireOneRuleARating,
-  }),
+  }).map(withReplacing),
   ...editableTable({
     url: '/dispatch-rules',
     table: 'dispatchRules',

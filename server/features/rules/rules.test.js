@@ -164,3 +164,12 @@ test("open apps hear when the settings or their own store change, but not anothe
   assert.equal(sockets[1].messages.filter(({ type }) => type === 'settings.changed').length, 1);
   for (const socket of sockets) socket.close();
 });
+
+test("a posted follow-up rule replaces its rating's, and no rating gets two", async (t) => {
+  const [first, second] = await admin.list('/follow-up-rules');
+  t.after(() => admin.patch(`/follow-up-rules/${first.id}`, first));
+  const posted = await admin.post('/follow-up-rules', { rating: first.rating, intervalHours: 12, maxMisses: 2 });
+  assert.deepEqual(posted, { ...first, intervalHours: 12, maxMisses: 2 });
+  assert.equal((await admin.list('/follow-up-rules')).length, 4);
+  assert.equal((await admin.send('PATCH', `/follow-up-rules/${second.id}`, { rating: first.rating })).status, 409);
+});
