@@ -51,7 +51,7 @@ export function CallActions({ lead }) {
         <Button kind="outline" grow icon="headset-outline" title={t('robot.call')} onPress={() => askRobot(lead.id)} />
       )}
       <SheetButton
-        kind="link"
+        kind="outline"
         grow
         icon="hand-left-outline"
         title={t('doNotCall.button')}
