@@ -109,6 +109,16 @@ async function followChecklist(admin) {
   return key;
 }
 
+async function hideChecklistAndRestoreIt(admin) {
+  await admin.tap('Hide');
+  await admin.seesNo('Getting started');
+  await admin.visit('rules/settings');
+  await admin.tap('Set-up checklist hidden', 'switch');
+  await admin.tap('Save');
+  await admin.sees(/^Saved$/);
+  await admin.visit();
+}
+
 /** So that the robot calls at whatever hour the test runs. */
 async function allowCallsAllDay(admin) {
   await admin.visit('rules/settings');
@@ -124,6 +134,7 @@ test('a network is set up from nothing in the app, and its first outside lead be
   await admin.tap('Create admin');
   await admin.sees('Getting started: 0 of 10 done');
   await admin.screenshot('first-week-checklist');
+  await hideChecklistAndRestoreIt(admin);
   const website = remoteClient(setUpLink.origin, await followChecklist(admin));
   await admin.seesNo('Getting started');
   await admin.screenshot('first-week-set-up');

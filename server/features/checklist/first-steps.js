@@ -7,7 +7,7 @@ const STEPS = {
   sources: sql`sources`,
   ratingRules: sql`rating_rules`,
   dispatchRules: sql`dispatch_rules`,
-  packages: sql`packages`,
+  packages: sql`packages where kind = 'robot'`,
   integrations: sql`integrations`,
   prices: sql`prices`,
   vehicles: sql`vehicles`,

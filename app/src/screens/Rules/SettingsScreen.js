@@ -13,10 +13,9 @@ import { Screen } from '../../components/Screen';
 import { useChangeSettings } from '../../redux/endpoints/rules';
 import { useProfile } from '../../redux/session';
 import { useToast } from '../../redux/toast';
-
 import { differs } from './differs';
 
-const SCHEMA = settingsSchema.omit({ tagKeywords: true, lostReasons: true, checklistHidden: true });
+const SCHEMA = settingsSchema.omit({ tagKeywords: true, lostReasons: true });
 
 export function SettingsScreen() {
   const { t } = useTranslation();
@@ -57,6 +56,9 @@ export function SettingsScreen() {
       </Card>
       <Card title={t('rules.settings.locale')}>
         <LocaleFields form={form} />
+      </Card>
+      <Card title={t('screens.Home')}>
+        <ToggleField {...field('checklistHidden')} />
       </Card>
       <LeaveGuard form={form} />
     </Screen>
