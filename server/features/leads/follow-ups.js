@@ -87,3 +87,9 @@ export function listFollowUps(db, caller, { leadId, ...page }) {
   const scoped = inScope(followUps, caller, { store: 'leads.storeId', owner: 'leads.ownerId' });
   return pageOf(scoped, page, { by: ['followUps.at', 'followUps.id'] });
 }
+
+export async function readFollowUp(db, caller, id) {
+  const followUp = found(await findRow(db, 'followUps', id), 'follow-up');
+  visible(caller, await findRow(db, 'leads', followUp.leadId), 'lead');
+  return followUp;
+}

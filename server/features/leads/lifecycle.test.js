@@ -246,3 +246,11 @@ test('the admin is shown pool leads once they have waited an hour', async () => 
   await wait(2 * MINUTE);
   assert.equal((await admin.get('/pool/waiting')).count, count + 1);
 });
+
+test('a follow-up is read by its id, by those who may open its lead', async () => {
+  const [store, other] = [await world.addStore(), await world.addStore()];
+  const lead = await world.addLead(store.consultant);
+  const followUp = await store.consultant.post('/follow-ups', { leadId: lead.id, type: 'call', note: 'Rang back' });
+  assert.deepEqual(await store.manager.get(`/follow-ups/${followUp.id}`), followUp);
+  assert.equal((await other.manager.send('GET', `/follow-ups/${followUp.id}`)).status, 403);
+});

@@ -18,7 +18,7 @@ import { assignMany, cleanseMany, dispatchMany, recallMany } from './bulk-action
 import { loseLead, reopenLeads } from './closing.js';
 import { editLead } from './editing.js';
 import { enterLead } from './entry.js';
-import { listFollowUps, logFollowUp } from './follow-ups.js';
+import { listFollowUps, logFollowUp, readFollowUp } from './follow-ups.js';
 import { changeLeads } from './lead-batch.js';
 import { listLeads, readLead, VIEWS } from './queries.js';
 import { KEPT } from './queued.js';
@@ -135,6 +135,14 @@ export const routes = [
     summary: 'List follow-ups, newest first',
     query: pageQuery.extend({ leadId: id.optional() }),
     read: (db, { caller, query }) => listFollowUps(db, caller, query),
+  },
+  {
+    method: 'GET',
+    url: '/follow-ups/:id',
+    access: STAFF,
+    summary: 'Read a follow-up',
+    params: idParams,
+    read: (db, { caller, params }) => readFollowUp(db, caller, params.id),
   },
   {
     method: 'POST',
