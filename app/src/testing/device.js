@@ -37,3 +37,6 @@ global.setTimeout = Object.assign((...args) => {
 // The real server answers and pushes when it will, so no test can wrap those updates in act().
 const logError = console.error;
 console.error = (message, ...rest) => /not wrapped in act/.test(message) || logError(message, ...rest);
+
+// The preset's version asks Jest for the time, which fails the run if a frame falls after the file's last test.
+global.requestAnimationFrame = (callback) => startTimer(() => callback(Date.now()), 0);
