@@ -47,7 +47,9 @@ export async function backup(file) {
 async function requireNoServer(db) {
   const { rows } = await sql`
     select from pg_stat_activity
-    where datname = current_database() and application_name = ${APPLICATION_NAME} and pid <> pg_backend_pid()`.execute(db);
+    where datname = current_database() and application_name = ${APPLICATION_NAME} and pid <> pg_backend_pid()`.execute(
+    db,
+  );
   if (rows.length > 0) throw new UsageError('Another Forecourt is using this database. Stop it first.');
 }
 

@@ -18,7 +18,10 @@ const environmentSchema = z
       .transform((list) => list.split(',').map((address) => address.trim()))
       .refine((list) => list.every(isAddressOrRange), 'give addresses or ranges, such as 127.0.0.1,10.0.0.0/8')
       .optional(),
-    METRICS_TOKEN: z.string().regex(/^\S{20,}$/, 'use at least 20 characters, with no space').optional(),
+    METRICS_TOKEN: z
+      .string()
+      .regex(/^\S{20,}$/, 'use at least 20 characters, with no space')
+      .optional(),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   })
   .refine((env) => env.WORKERS === 1 || env.DATABASE_URL, {

@@ -29,7 +29,8 @@ export const jobFailures = new Counter({
 // Making one also has a worker answer its supervisor's questions.
 const workersTogether = new AggregatorRegistry();
 const waitingForSupervisor = [];
-if (cluster.isWorker) process.on('message', (message) => message.type === GATHER && waitingForSupervisor.shift()(message));
+if (cluster.isWorker)
+  process.on('message', (message) => message.type === GATHER && waitingForSupervisor.shift()(message));
 
 /** A scrape reaches only one worker, so the supervisor adds them all up for it. */
 export function gatherMetricsForWorkers() {
