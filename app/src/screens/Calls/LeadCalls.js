@@ -50,14 +50,21 @@ export function CallActions({ lead }) {
       {services?.robot && awaitsRobot && pending.isKnown && !pending.call && (
         <Button kind="outline" grow icon="headset-outline" title={t('robot.call')} onPress={() => askRobot(lead.id)} />
       )}
-      <SheetButton
-        kind="outline"
-        grow
-        icon="hand-left-outline"
-        title={t('doNotCall.button')}
-        sheet={(close) => <DoNotCallSheet lead={lead} onClose={close} />}
-      />
     </>
+  );
+}
+
+export function DoNotCallButton({ lead }) {
+  const { t } = useTranslation();
+  if (!lead.phone || lead.doNotCall) return null;
+  return (
+    <SheetButton
+      kind="outline"
+      grow
+      icon="hand-left-outline"
+      title={t('doNotCall.button')}
+      sheet={(close) => <DoNotCallSheet lead={lead} onClose={close} />}
+    />
   );
 }
 

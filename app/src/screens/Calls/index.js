@@ -1,5 +1,5 @@
 import { ADMINS, MANAGEMENT } from '../../../../domain/roles';
-import { CallActions, CallPanel } from './LeadCalls';
+import { CallActions, CallPanel, DoNotCallButton } from './LeadCalls';
 import { CALL_NOTICES, CALL_TIMELINE } from './stories';
 import { VERIFY_ACTION } from './verifyAction';
 
@@ -13,6 +13,7 @@ export default {
     Package: { path: 'packages/:id', roles: MANAGEMENT },
   },
   leadActions: [CallActions],
+  otherLeadActions: [DoNotCallButton],
   leadPanels: [CallPanel],
   bulkActions: [VERIFY_ACTION],
   timeline: CALL_TIMELINE,

@@ -9,6 +9,7 @@ export function LeadCouponsButton({ lead }) {
   return (
     <Button
       kind="outline"
+      grow
       icon="gift-outline"
       title={t('coupons.give.action')}
       onPress={() => open('LeadCoupons', { id: lead.id })}

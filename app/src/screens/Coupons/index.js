@@ -12,7 +12,7 @@ export default {
     RedeemCoupon: { path: 'orders/:orderId/coupon', roles: STAFF },
     LeadCoupons: { path: 'leads/:id/coupons', roles: STAFF },
   },
-  leadActions: [LeadCouponsButton],
+  otherLeadActions: [LeadCouponsButton],
   orderPanels: [OrderCouponPanel],
   timeline: COUPON_TIMELINE,
 };

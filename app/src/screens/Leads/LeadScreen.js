@@ -40,14 +40,17 @@ function WholeLead({ lead }) {
             onPress={() => reopenLead({ id: lead.id })}
           />
         )}
-        <Contributions to="leadActions" lead={lead} />
         <BulkActions leads={[lead]} />
-        {canMove(lead, 'lose') && (
-          <SheetButton kind="danger" grow icon="close-circle-outline" title={t('leads.markLost')} sheet={loseSheet} />
-        )}
+        <Contributions to="leadActions" lead={lead} />
       </LeadSummary>
       <Contributions to="leadPanels" lead={lead} />
       <LeadFacts lead={lead} />
+      <View style={layout.wrap}>
+        <Contributions to="otherLeadActions" lead={lead} />{' '}
+        {canMove(lead, 'lose') && (
+          <SheetButton kind="danger" grow icon="close-circle-outline" title={t('leads.markLost')} sheet={loseSheet} />
+        )}
+      </View>
       <ScoreBreakdown lead={lead} />
       <Timeline leadId={lead.id} />
     </>

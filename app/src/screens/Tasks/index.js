@@ -24,7 +24,7 @@ export default {
       component: TasksScreen,
     },
   },
-  leadActions: [AddTaskButton],
+  otherLeadActions: [AddTaskButton],
   background: CAN_REMIND ? [TaskReminders] : [],
   notices: {
     'task.due': taskNotice('alarm', 'orange', 'tasks.dueNotice'),
