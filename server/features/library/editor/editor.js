@@ -24,6 +24,8 @@ const htmlOfEditor = () => (quill.getText().trim() ? quill.getSemanticHTML().rep
 function start({ data, origin }) {
   if (!phone && origin !== window.origin) return;
   const { html, label } = JSON.parse(data);
+  // Browser extensions post messages too, and taking one for the app's would empty the editor.
+  if (html === undefined) return;
   quill.root.ariaLabel = label;
   quill.setContents(quill.clipboard.convert({ html }), 'silent');
   quill.history.clear();
