@@ -172,9 +172,10 @@ test(
       const rows = () => [...document.querySelectorAll('[data-testid="lead-row"]')].filter((row) => row.offsetParent);
       let list = rows()[0];
       while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
-      let most = 0;
+      let [most, turn] = [0, 0];
       while (!/Row 0\(/.test(rows().at(-1)?.textContent)) {
-        list.scrollTop = list.scrollHeight;
+        // A wheel keeps sending scroll events at the bottom; setting the same position again would not.
+        list.scrollTop = list.scrollHeight - list.clientHeight - ((turn += 1) % 2) * 10;
         await new Promise((resolve) => setTimeout(resolve, 30));
         most = Math.max(most, rows().length);
       }

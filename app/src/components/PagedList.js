@@ -15,6 +15,14 @@ export function PagedList({ query, row, empty, header, dense, keyOf = (item) => 
   });
   const reportRowsInView = useCallback((change) => latestQuery.current.onRowsInView?.(change), []);
 
+  // A FlatList reports its end only once, so a report that comes during a fetch must wait, not be dropped.
+  const [isAtEnd, setAtEnd] = useState(false);
+  useEffect(() => {
+    if (!isAtEnd || isFetching) return;
+    setAtEnd(false);
+    if (hasNextPage) latestQuery.current.fetchNextPage();
+  }, [isAtEnd, isFetching, hasNextPage]);
+
   async function refresh() {
     setPulled(true);
     await query.refetch();
@@ -33,7 +41,7 @@ export function PagedList({ query, row, empty, header, dense, keyOf = (item) => 
       tabIndex={0}
       refreshing={isPulled}
       onRefresh={refresh}
-      onEndReached={() => hasNextPage && !isFetching && query.fetchNextPage()}
+      onEndReached={() => setAtEnd(true)}
       onEndReachedThreshold={2}
       ListHeaderComponentStyle={[layout.stack, dense && styles.denseHeader]}
       ListHeaderComponent={
