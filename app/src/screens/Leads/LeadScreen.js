@@ -46,7 +46,7 @@ function WholeLead({ lead }) {
       <Contributions to="leadPanels" lead={lead} />
       <LeadFacts lead={lead} />
       <View style={layout.wrap}>
-        <Contributions to="otherLeadActions" lead={lead} />{' '}
+        <Contributions to="otherLeadActions" lead={lead} />
         {canMove(lead, 'lose') && (
           <SheetButton kind="danger" grow icon="close-circle-outline" title={t('leads.markLost')} sheet={loseSheet} />
         )}
