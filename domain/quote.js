@@ -1,5 +1,8 @@
 import { toMajor, toMinor } from './money.js';
 
+/** How long a customer's link to a quote or a survey works. It shows their name, and prices move. */
+export const LINK_DAYS = 30;
+
 /** Base price, accessories and fees, less the discount, and never below 0. */
 export function quoteTotal({ basePrice, accessories, fees, discount }, currency) {
   const charges = [basePrice, fees, ...accessories.map(({ price }) => price)];

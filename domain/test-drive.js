@@ -1,5 +1,6 @@
 /** In a `ride` the customer is a passenger, and needs no licence. */
 export const DRIVE_KINDS = ['drive', 'ride'];
+export const DRIVE_STATUSES = ['booked', 'signed', 'rated', 'cancelled'];
 
 /** English sentences, which the app also uses as keys. Scores are stored in this order. */
 export const SURVEY_QUESTIONS = [

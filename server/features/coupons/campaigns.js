@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
 import { couponState } from '../../../domain/coupons.js';
-import { toMajor, toMinor } from '../../../domain/money.js';
+import { roundMoney } from '../../../domain/money.js';
 import { campaignSchema } from '../../../domain/schemas/coupons.js';
 import { mapPage, pageOf } from '../../platform/database/paging.js';
 import { insertRow, lockRow, updateRow } from '../../platform/database/rows.js';
@@ -20,7 +20,7 @@ const PROMISED = ['value', 'validFrom', 'storeIds', 'models', 'minimumTotal', 'f
 async function checkTerms(tx, { storeIds, value }) {
   const { stores, settings } = await loadNetwork(tx);
   if (!storeIds.every((id) => stores.has(id))) throw invalid({ storeIds: 'No such store' });
-  if (toMajor(toMinor(value, settings.currency), settings.currency) !== value) {
+  if (roundMoney(value, settings.currency) !== value) {
     throw invalid({ value: 'Too many decimals for this currency' });
   }
 }

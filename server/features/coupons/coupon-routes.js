@@ -52,8 +52,8 @@ export const couponRoutes = [
     ...byCode('/offer'),
     access: STAFF,
     summary: 'A coupon with the orders that it could go on, or why it is refused',
-    query: z.object({ orderId: id.optional() }),
-    read: async (db, request) => offerCoupon(db, request.caller, await lookUp(db, request), request.query.orderId),
+    query: z.object({ orderId: id, q: text(100) }).partial(),
+    read: async (db, request) => offerCoupon(db, request.caller, await lookUp(db, request), request.query),
   },
   {
     method: 'POST',

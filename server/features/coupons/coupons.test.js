@@ -2,11 +2,14 @@ import assert from 'node:assert/strict';
 import { afterEach, describe, test } from 'node:test';
 import { codeKey, isWholeCode } from '../../../domain/coupons.js';
 import { clock } from '../../platform/clock.js';
+import { findRow, insertRows } from '../../platform/database/rows.js';
+import { newId } from '../../platform/ids.js';
 import { pick } from '../../platform/collections.js';
 import { addCampaign, addCode, daysFromToday, redeem } from '../../testing/coupons.js';
 import { openProvider } from '../../testing/provider.js';
-import { addOrder, deliverOrder, uploadOf } from '../../testing/selling.js';
+import { addOrder, deliverOrder, uploadOf, newVin } from '../../testing/selling.js';
 import { worldForFile } from '../../testing/world.js';
+import { MOST_ORDERS_OFFERED } from './desk.js';
 import { FORGIVEN_AFTER_MS, GUESSES_AT_ONCE } from './guessing.js';
 
 const world = await worldForFile();
@@ -18,6 +21,18 @@ afterEach(() => clock.reset());
 const amountDue = async (order) => (await admin.get(`/orders/${order.id}`)).amountDue;
 const linesOf = async (code) => (await admin.list(`/coupon-ledger?q=${code}`)).reverse();
 const verdict = ({ status, body }) => [status, body.reason, body.message];
+
+/** Placing this many orders through the API would take the test too long. */
+async function copyOrder({ id, vehicleId }, count) {
+  const [order, vehicle] = [await findRow(world.db, 'orders', id), await findRow(world.db, 'vehicles', vehicleId)];
+  const vehicles = Array.from({ length: count }, () => ({ ...vehicle, id: newId(), vin: newVin() }));
+  await insertRows(world.db, 'vehicles', vehicles);
+  await insertRows(
+    world.db,
+    'orders',
+    vehicles.map((copy) => ({ ...order, id: newId(), vehicleId: copy.id })),
+  );
+}
 
 describe('redeeming', () => {
   test('a coupon lowers the amount due once, however its code is written', async () => {
@@ -125,6 +140,20 @@ describe('redeeming', () => {
       [small.id, 'order_too_small'],
     ]);
     assert.deepEqual(await offered(await world.addUser('consultant', own.id)), []);
+  });
+
+  test('the desk says when it has more orders than it lists, and a search finds the oldest', async () => {
+    const own = await world.addStore();
+    const oldest = await addOrder(world, own, { lead: await world.addLead(own.consultant, { name: 'Olive Oldest' }) });
+    await copyOrder(await addOrder(world, own), MOST_ORDERS_OFFERED);
+    const code = await addCode(world);
+    async function offered(user, q = '') {
+      const { orders, hasMoreOrders } = await user.get(`/coupons/${code}/offer?q=${q}`);
+      return [orders.length, orders.some(({ id }) => id === oldest.id), hasMoreOrders];
+    }
+    assert.deepEqual(await offered(own.manager), [MOST_ORDERS_OFFERED, false, true]);
+    for (const user of [own.manager, admin]) assert.deepEqual(await offered(user, 'olive'), [1, true, false]);
+    assert.deepEqual(await offered(rival.manager, 'olive'), [0, false, false]);
   });
 
   test('unknown codes slow one user for a while, even when sent together, and known codes never count', async () => {

@@ -30,6 +30,7 @@ const COLUMNS = {
     funded: "Manufacturer's share",
     owed: 'Owed',
     reason: 'Reason',
+    orderNumber: 'Order number',
   }),
   'coupon-settlement': columnsOf({
     month: 'Month',

@@ -3,8 +3,8 @@ import { pageOf } from '../../platform/database/paging.js';
 import { insertRows, isAny, whereGiven } from '../../platform/database/rows.js';
 import { inScope } from '../accounts/scope.js';
 import { nameFrom } from '../leads/queries.js';
-import { pushRefresh } from '../notices/notify.js';
 import { toWatchers } from '../notices/audiences.js';
+import { pushRefresh } from '../notices/notify.js';
 import { withCodeFrom } from './coupon-rows.js';
 
 const FIELDS = [
@@ -65,6 +65,7 @@ const withNames = (lines) =>
       nameFrom('couponCampaigns', 'line.campaignId').as('campaignName'),
       nameFrom('stores', 'line.storeId').as('storeName'),
       nameFrom('users', 'line.actorId').as('actorName'),
+      sql`(select number from orders where orders.id = line.order_id)`.as('orderNumber'),
       sql`(select name from leads where leads.id = ${customerId})`.as('customerName'),
     ]);
 

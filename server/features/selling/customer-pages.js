@@ -1,17 +1,20 @@
 import { z } from 'zod';
 import { formatMoney } from '../../../domain/money.js';
+import { formatPhone } from '../../../domain/phone.js';
 import { isOfferable } from '../../../domain/quote.js';
 import { surveySchema } from '../../../domain/schemas/selling.js';
 import { SURVEY_QUESTIONS, SURVEY_SCORES } from '../../../domain/test-drive.js';
+import { clock } from '../../platform/clock.js';
 import { transact } from '../../platform/database/transaction.js';
 import { found } from '../../platform/errors.js';
 import { sendNotice, sendPage } from '../../platform/http/public-pages.js';
 import { PUBLIC } from '../../platform/http/routes.js';
 import { loadNetwork } from '../accounts/network.js';
 import { readFile } from '../files/files.js';
-import { linkedId } from './customer-links.js';
-import { findQuote } from './quotes.js';
-import { findTestDrive, rateTestDrive } from './test-drives.js';
+import { findCustomerLink } from './customer-links.js';
+import { findQuote } from './quote-queries.js';
+import { findTestDrive } from './test-drive-queries.js';
+import { rateTestDrive } from './test-drives.js';
 
 const PAGES = 'features/selling/pages';
 const CUSTOMER = { kind: 'customer', id: null };
@@ -21,21 +24,49 @@ async function writingFor(db, storeId) {
   const locale = `en-${settings.country}`;
   return {
     money: (amount) => formatMoney(amount, settings.currency, locale),
+    phone: (e164) => formatPhone(e164, settings.country),
     time: (time, style) => time.toLocaleString(locale, { ...style, timeZone: timeZoneOf(storeId) }),
   };
 }
 
-const sendDeadLink = (reply) =>
-  sendNotice(reply.code(404), 'This link does not work', 'Check that it is complete, or ask the store for a new one.');
+/** Runs `respond(link)` if the link is known and has not expired. */
+async function withLink(db, kind, token, reply, respond) {
+  const link = await findCustomerLink(db, kind, token);
+  if (!link)
+    return sendNotice(
+      reply.code(404),
+      'This link does not work',
+      'Check that it is complete, or ask the store for a new one.',
+    );
+  if (link.expiresAt <= clock.now())
+    return sendNotice(reply.code(410), 'This link has expired', 'Ask the store for a new one.');
+  return respond(link);
+}
 
-async function showQuote(db, { params }, reply) {
-  const id = await linkedId(db, 'quote', params.token);
-  if (!id) return sendDeadLink(reply);
-  const quote = await findQuote(db, id);
-  if (!isOfferable(quote))
-    return sendNotice(reply.code(409), 'This quote is being revised', `Ask ${quote.storeName} for the latest.`);
-  const title = `Your quote from ${quote.storeName}`;
-  return sendPage(reply, `${PAGES}/quote`, { title, quote, ...(await writingFor(db, quote.storeId)) });
+/** The number that a member of staff gives out on their business card. */
+async function cardPhoneOf(db, userId) {
+  const card = await db
+    .selectFrom('cards')
+    .innerJoin('users', 'users.id', 'cards.userId')
+    .select('cards.phone')
+    .where((eb) => eb.and({ userId, active: true }))
+    .executeTakeFirst();
+  return card?.phone;
+}
+
+function showQuote(db, { params }, reply) {
+  return withLink(db, 'quote', params.token, reply, async ({ refId, expiresAt }) => {
+    const quote = await findQuote(db, refId);
+    if (!isOfferable(quote))
+      return sendNotice(reply.code(409), 'This quote is being revised', `Ask ${quote.storeName} for the latest.`);
+    return sendPage(reply, `${PAGES}/quote`, {
+      title: `Your quote from ${quote.storeName}`,
+      quote,
+      expiresAt,
+      ownerPhone: await cardPhoneOf(db, quote.ownerId),
+      ...(await writingFor(db, quote.storeId)),
+    });
+  });
 }
 
 /** The signed agreement as one page that needs nothing else, for printing. */
@@ -60,11 +91,11 @@ function sendSurveyForm(reply, drive, answers = []) {
 }
 
 /** Runs `respond(drive)` if the link leads to a survey that is still unanswered. */
-async function withOpenSurvey(db, token, reply, respond) {
-  const id = await linkedId(db, 'survey', token);
-  if (!id) return sendDeadLink(reply);
-  const drive = await findTestDrive(db, id);
-  return drive.status === 'signed' ? respond(drive) : sendUsedLink(reply);
+function withOpenSurvey(db, token, reply, respond) {
+  return withLink(db, 'survey', token, reply, async ({ refId }) => {
+    const drive = await findTestDrive(db, refId);
+    return drive.status === 'signed' ? respond(drive) : sendUsedLink(reply);
+  });
 }
 
 function answerSurvey({ db }, { params, body }, reply) {

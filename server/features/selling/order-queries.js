@@ -2,10 +2,12 @@ import { sql } from 'kysely';
 import { amountDue } from '../../../domain/order.js';
 import { mapPage } from '../../platform/database/paging.js';
 import { loadNetwork } from '../accounts/network.js';
-import { listSaleRecords, readSaleRecord, selectSaleRecords, vehicleField } from './sale-records.js';
+import { saleQueries, vehicleFields } from './sale-queries.js';
 
-const selectOrders = (db) =>
-  selectSaleRecords(db, 'orders').select([vehicleField('orders', 'vin'), vehicleField('orders', 'colour')]);
+/** As the partial index `orders_open` has it. */
+export const IS_OPEN_ORDER = sql`orders.status not in ('delivered', 'cancelled')`;
+
+const orders = saleQueries('orders', vehicleFields('orders', ['vin', 'colour']));
 
 async function presenter(db) {
   const { currency } = (await loadNetwork(db)).settings;
@@ -18,13 +20,10 @@ async function presenter(db) {
 }
 
 export async function readOrder(db, caller, id) {
-  const order = await readSaleRecord(selectOrders(db), caller, 'orders', id);
+  const order = await orders.read(db, caller, id);
   return (await presenter(db))(order);
 }
 
 export async function listOrders(db, caller, { open, ...filters }) {
-  const orders = selectOrders(db).$if(Boolean(open), (query) =>
-    query.where(sql`status not in ('delivered', 'cancelled')`),
-  );
-  return mapPage(await listSaleRecords(orders, caller, filters), await presenter(db));
+  return mapPage(await orders.list(db, caller, filters, { where: open && IS_OPEN_ORDER }), await presenter(db));
 }

@@ -4,14 +4,12 @@ import { isQuotedCar } from '../../../domain/quote.js';
 import { pick } from '../../platform/collections.js';
 import { findRow, insertRow, updateRow } from '../../platform/database/rows.js';
 import { conflict, invalid } from '../../platform/errors.js';
-import { newId } from '../../platform/ids.js';
 import { visible } from '../accounts/scope.js';
 import { requestApproval, withdrawApprovals } from '../approvals/approvals.js';
 import { deleteFiles, saveFile } from '../files/files.js';
 import { cancelSale, convertLead } from '../leads/closing.js';
-import { changeLeads } from '../leads/lead-batch.js';
 import { approvalDetailsOf, requireOfferable } from './quotes.js';
-import { changeSaleRecord, heldFor, noteSale } from './sale-records.js';
+import { addSaleRecord, changeSaleRecord, noteSale } from './sale-records.js';
 import { lockVehicleInStock } from './vehicles.js';
 
 function noteOrder(batch, lead, order, type, details) {
@@ -33,8 +31,7 @@ async function moveOrder(batch, lead, order, status, fields, details) {
 
 /** Reserves the vehicle, converts the lead and asks for approval. Gives the order's id. */
 export async function placeOrder(tx, caller, { leadId, quoteId, vehicleId }) {
-  const { order, details } = await changeLeads(tx, caller, async (batch) => {
-    const lead = await batch.lockVisible(leadId);
+  const { order, details } = await addSaleRecord(tx, caller, leadId, async (draft, batch, lead) => {
     const quote = visible(caller, await findRow(tx, 'quotes', quoteId), 'quote');
     if (quote.leadId !== lead.id || quote.storeId !== lead.storeId)
       throw invalid({ quoteId: 'Choose a quote that this store made for this lead' });
@@ -46,8 +43,7 @@ export async function placeOrder(tx, caller, { leadId, quoteId, vehicleId }) {
     lead.openOrders += 1;
     await updateRow(tx, 'vehicles', vehicleId, { status: 'reserved' });
     const order = await insertRow(tx, 'orders', {
-      id: newId(),
-      ...heldFor(lead),
+      ...draft,
       quoteId,
       vehicleId,
       model: quote.vehicleModel,
@@ -102,14 +98,8 @@ export function deliverOrder(tx, caller, id, { photoNote }) {
     requireMove(order, 'delivered');
     if (!order.photoId && !photoNote) throw invalid({ photoNote: 'Take a photo, or say why there is none' });
     const note = { photoNote: order.photoId ? null : photoNote };
-    await moveOrder(
-      batch,
-      lead,
-      order,
-      'delivered',
-      { checklist: DELIVERY_CHECKLIST, deliveredAt: batch.now, ...note },
-      note,
-    );
+    const handover = { checklist: DELIVERY_CHECKLIST, deliveredAt: batch.now, ...note };
+    await moveOrder(batch, lead, order, 'delivered', handover, note);
     await updateRow(tx, 'vehicles', order.vehicleId, { status: 'sold' });
     lead.openOrders -= 1;
   });

@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { DAY } from '../../../domain/calendar.js';
 import { DELIVERY_CHECKLIST } from '../../../domain/order.js';
+import { LINK_DAYS } from '../../../domain/quote.js';
+import { clock } from '../../platform/clock.js';
 import { addOrder, addPrice, addQuote, addVehicle, CAR, newVin, PNG, uploadOf } from '../../testing/selling.js';
 import { openSocket } from '../../testing/sockets.js';
 import { worldForFile } from '../../testing/world.js';
@@ -48,6 +51,16 @@ describe('inventory', () => {
     assert.equal(await statusOf(admin, 'PATCH', url, { trim: 'Sport' }), 409);
     const { status, colour } = await admin.patch(url, { status: 'in_stock', colour: 'Blue' });
     assert.deepEqual([status, colour], ['reserved', 'Blue']);
+  });
+
+  test("management removes its own store's vehicle, unless a customer's record names it", async () => {
+    const [store, other] = [await world.addStore(), await world.addStore()];
+    const [spare, order] = [await addVehicle(world, store), await addOrder(world, store)];
+    await store.manager.post(`/orders/${order.id}/cancel`, { reason: 'Changed their mind' });
+    const remove = (user, id) => statusOf(user, 'DELETE', `/vehicles/${id}`);
+    assert.deepEqual([await remove(store.consultant, spare.id), await remove(other.manager, spare.id)], [403, 403]);
+    assert.deepEqual([await remove(store.manager, order.vehicleId), await remove(store.manager, spare.id)], [409, 200]);
+    assert.equal((await store.manager.list('/vehicles')).length, 1);
   });
 
   test('a model and trim has one price', async () => {
@@ -130,6 +143,20 @@ describe('quotes', () => {
     await store.consultant.patch(`/quotes/${quote.id}`, { discount: 9000 });
     assert.doesNotMatch((await openLink(url)).body, /\$/);
   });
+
+  test("a shared link offers the consultant's card number, and expires", async (t) => {
+    t.after(() => clock.reset());
+    const store = await world.addStore();
+    await store.consultant.patch('/card', { phone: '202 555 0188' });
+    const { url } = await store.consultant.post(`/quotes/${(await addQuote(world, store)).id}/share`);
+
+    clock.advance((LINK_DAYS - 1) * DAY);
+    assert.match((await openLink(url)).body, /tel:\+12025550188/);
+    clock.advance(DAY);
+    const { status, body } = await openLink(url);
+    assert.equal(status, 410);
+    assert.doesNotMatch(body, /\$|Customer/);
+  });
 });
 
 describe('orders', () => {
@@ -163,6 +190,17 @@ describe('orders', () => {
       timeline.filter((type) => /^(order|quote)\./.test(type)),
       ['order.delivered', 'order.ready', 'order.confirmed', 'order.created', 'quote.created'],
     );
+  });
+
+  test('an order is found by its customer, phone, number or VIN, within scope', async () => {
+    const [store, other] = [await world.addStore(), await world.addStore()];
+    const lead = await world.addLead(store.consultant, { name: 'Zoë Marchetti' });
+    const order = await addOrder(world, store, { lead });
+    await addOrder(world, store);
+    const found = async (user, q) => (await user.list(`/orders?q=${encodeURIComponent(q)}`)).map(({ id }) => id);
+    for (const q of ['march zoe', lead.phone, `#${order.number}`, order.vin])
+      assert.deepEqual([await found(store.manager, q), await found(other.manager, q)], [[order.id], []], q);
+    assert.equal((await store.consultant.get(`/quotes/${order.quoteId}`)).orderId, order.id);
   });
 
   test('a photo is checked by content and size, and served only within scope', async () => {

@@ -1,25 +1,15 @@
 import { isDeepStrictEqual } from 'node:util';
-import { sql } from 'kysely';
 import { roundMoney } from '../../../domain/money.js';
 import { isOfferable, needsApproval, quoteTotal } from '../../../domain/quote.js';
 import { pick } from '../../platform/collections.js';
 import { insertRow, updateRow } from '../../platform/database/rows.js';
 import { conflict, invalid } from '../../platform/errors.js';
-import { newId } from '../../platform/ids.js';
 import { requestApproval, withdrawApprovals } from '../approvals/approvals.js';
 import { markContact } from '../leads/follow-ups.js';
-import { changeLeads } from '../leads/lead-batch.js';
 import { findPrice } from './catalogue.js';
 import { addCustomerLink } from './customer-links.js';
-import {
-  changeSaleRecord,
-  heldFor,
-  listSaleRecords,
-  noteSale,
-  readSaleRecord,
-  requireLeadInStore,
-  selectSaleRecords,
-} from './sale-records.js';
+import { findQuote } from './quote-queries.js';
+import { addSaleRecord, changeSaleRecord, noteSale, requireLeadInStore } from './sale-records.js';
 
 const FIGURES = ['vehicleModel', 'trim', 'basePrice', 'accessories', 'discount', 'fees', 'total'];
 
@@ -62,26 +52,16 @@ function noteQuote(batch, lead, quote, type, contact) {
 
 /** Gives the quote's id. */
 export function createQuote(tx, caller, { leadId, ...entered }) {
-  return changeLeads(tx, caller, async (batch) => {
-    const lead = await batch.lockVisible(leadId);
+  return addSaleRecord(tx, caller, leadId, async (draft, batch, lead) => {
     const contact = markContact(batch, lead);
     const figures = await workOutFigures(batch, entered);
-    const draft = { id: newId(), ...heldFor(lead), ...figures, createdAt: batch.now, updatedAt: batch.now };
-    const quote = await insertRow(tx, 'quotes', { ...draft, ...(await seekApproval(batch, draft, figures)) });
+    const approval = await seekApproval(batch, draft, figures);
+    const times = { createdAt: batch.now, updatedAt: batch.now };
+    const quote = await insertRow(tx, 'quotes', { ...draft, ...figures, ...approval, ...times });
     noteQuote(batch, lead, quote, 'quote.created', contact);
     return quote.id;
   });
 }
-
-const selectQuotes = (db) =>
-  selectSaleRecords(db, 'quotes').select([
-    sql`(select reason from approvals where approvals.id = quotes.approval_id)`.as('rejectionReason'),
-    sql`exists (select from orders where orders.quote_id = quotes.id and orders.status <> 'cancelled')`.as('isOrdered'),
-  ]);
-
-export const findQuote = (db, id) => selectQuotes(db).where('id', '=', id).executeTakeFirst();
-export const readQuote = (db, caller, id) => readSaleRecord(selectQuotes(db), caller, 'quotes', id);
-export const listQuotes = (db, caller, filters) => listSaleRecords(selectQuotes(db), caller, filters);
 
 /** An approval holds for the figures that the approver saw, so any change asks again. */
 export function changeQuote(tx, caller, id, changes) {
@@ -105,7 +85,7 @@ export function shareQuote(tx, caller, id, publicUrl) {
     requireLeadInStore(lead, quote);
     requireOfferable(quote);
     noteQuote(batch, lead, quote, 'quote.shared');
-    return { url: await addCustomerLink(tx, 'quote', quote, publicUrl) };
+    return addCustomerLink(tx, 'quote', quote, publicUrl);
   });
 }
 

@@ -11,27 +11,29 @@ import {
   surveySchema,
   vehicleSchema,
 } from '../../../domain/schemas/selling.js';
+import { DRIVE_STATUSES } from '../../../domain/test-drive.js';
 import { publicUrl } from '../../platform/http/public-pages.js';
 import { readUpload } from '../../platform/spreadsheets/upload.js';
 import { checkFile, IMAGE_TYPES, sendFile } from '../files/files.js';
 import { sendAgreement } from './customer-pages.js';
 import { listOrders, readOrder } from './order-queries.js';
 import { advanceOrder, attachDeliveryPhoto, cancelOrder, deliverOrder, placeOrder } from './orders.js';
-import { changeQuote, createQuote, listQuotes, readQuote, shareQuote } from './quotes.js';
+import { listQuotes, readQuote } from './quote-queries.js';
+import { changeQuote, createQuote, shareQuote } from './quotes.js';
 import { routesOf } from './record-routes.js';
+import { listTestDrives, readTestDrive } from './test-drive-queries.js';
 import {
   bookTestDrive,
   cancelTestDrive,
   checkSignature,
-  listTestDrives,
   rateTestDrive,
-  readTestDrive,
   sendSurvey,
   signTestDrive,
 } from './test-drives.js';
-import { addVehicle, changeVehicle, listVehicles, readVehicle } from './vehicles.js';
+import { addVehicle, changeVehicle, listVehicles, readVehicle, removeVehicle } from './vehicles.js';
 
 const ofLead = { leadId: id, storeId: id };
+const searchable = { ...ofLead, q: text(100) };
 const vehicles = routesOf('/vehicles', readVehicle);
 const quotes = routesOf('/quotes', readQuote);
 const drives = routesOf('/test-drives', readTestDrive);
@@ -62,6 +64,11 @@ export const routes = [
     { method: 'PATCH', body: vehicleSchema.partial(), access: MANAGEMENT },
     changeVehicle,
   ),
+  {
+    ...vehicles.one('DELETE', '', 'Remove a vehicle that has no order or test drive'),
+    access: MANAGEMENT,
+    write: (tx, { caller, params }) => removeVehicle(tx, caller, params.id),
+  },
 
   quotes.list('List quotes, newest first', ofLead, listQuotes),
   quotes.show('', 'Read a quote'),
@@ -73,7 +80,11 @@ export const routes = [
     write: (tx, { caller, params, prepared }) => shareQuote(tx, caller, params.id, prepared),
   },
 
-  drives.list('List test drives, newest first', ofLead, listTestDrives),
+  drives.list(
+    'List test drives, newest first, or bookings soonest first',
+    { ...searchable, status: oneOf(DRIVE_STATUSES) },
+    listTestDrives,
+  ),
   drives.show('', 'Read a test drive'),
   drives.show('/signature', 'The signature', (drive, db, reply) => sendFile(db, reply, drive.signatureId)),
   drives.show('/agreement', 'The signed agreement as a page', (drive, db, reply) => sendAgreement(db, reply, drive)),
@@ -89,7 +100,7 @@ export const routes = [
       sendSurvey(tx, caller, params.id, { ...body, publicUrl: prepared }),
   },
 
-  orders.list('List orders, newest first', { ...ofLead, status: oneOf(ORDER_STATUSES), open: flag }, listOrders),
+  orders.list('List orders, newest first', { ...searchable, status: oneOf(ORDER_STATUSES), open: flag }, listOrders),
   orders.show('', 'Read an order'),
   orders.show('/photo', 'The delivery photo', (order, db, reply) => sendFile(db, reply, order.photoId)),
   orders.create('Order a vehicle from a quote', orderSchema, placeOrder),

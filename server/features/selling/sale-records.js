@@ -1,18 +1,22 @@
 import { sql } from 'kysely';
 import { distinct } from '../../platform/collections.js';
-import { pageOf } from '../../platform/database/paging.js';
-import { findRow, lockRow, whereGiven } from '../../platform/database/rows.js';
+import { findRow, lockRow } from '../../platform/database/rows.js';
 import { forbidden, found } from '../../platform/errors.js';
-import { inScope, visible } from '../accounts/scope.js';
+import { newId } from '../../platform/ids.js';
+import { visible } from '../accounts/scope.js';
 import { changeLeads } from '../leads/lead-batch.js';
-import { currentLeadId } from '../leads/lead-rows.js';
-import { nameFrom } from '../leads/queries.js';
 
 /** What a store makes for a lead. They share their scope, their lock order and the way they follow the lead. */
-const NOUNS = { quotes: 'quote', testDrives: 'test drive', orders: 'order' };
-export const SALE_TABLES = Object.keys(NOUNS);
+export const SALE_NOUNS = { quotes: 'quote', testDrives: 'test drive', orders: 'order' };
+export const SALE_TABLES = Object.keys(SALE_NOUNS);
 
-export const heldFor = (lead) => ({ leadId: lead.id, storeId: lead.storeId, ownerId: lead.ownerId });
+/** Locks a lead that the caller can see, and runs `steps(draft, batch, lead)` with the fields that a new record starts from. */
+export function addSaleRecord(tx, caller, leadId, steps) {
+  return changeLeads(tx, caller, async (batch) => {
+    const lead = await batch.lockVisible(leadId);
+    return steps({ id: newId(), leadId: lead.id, storeId: lead.storeId, ownerId: lead.ownerId }, batch, lead);
+  });
+}
 
 /**
  * Locks a record's lead and then the record, always in that order, and runs `steps(record, batch, lead)`.
@@ -20,9 +24,9 @@ export const heldFor = (lead) => ({ leadId: lead.id, storeId: lead.storeId, owne
  */
 export function changeSaleRecord(tx, actor, table, id, steps) {
   return changeLeads(tx, actor, async (batch) => {
-    const [lead] = await batch.lock([found(await findRow(tx, table, id), NOUNS[table]).leadId]);
+    const [lead] = await batch.lock([found(await findRow(tx, table, id), SALE_NOUNS[table]).leadId]);
     const record = await lockRow(tx, table, id);
-    if (actor.role) visible(actor, record, NOUNS[table]);
+    if (actor.role) visible(actor, record, SALE_NOUNS[table]);
     return steps(record, batch, lead);
   });
 }
@@ -35,32 +39,6 @@ export function requireLeadInStore(lead, record) {
 /** Notes an event for the record's store. Only that store sees `storeOnly`. */
 export function noteSale(batch, lead, { storeId, ownerId }, type, storeOnly, data = {}) {
   batch.note(lead, type, { ...data, storeOnly }, { storeId, ownerId });
-}
-
-export const selectSaleRecords = (db, table) =>
-  db
-    .selectFrom(table)
-    .selectAll(table)
-    .select([
-      nameFrom('leads', `${table}.leadId`).as('leadName'),
-      nameFrom('stores', `${table}.storeId`).as('storeName'),
-      nameFrom('users', `${table}.ownerId`).as('ownerName'),
-    ]);
-
-/** Looked up for each row of a page, so that the planner never joins whole tables. */
-export const vehicleField = (table, column) =>
-  sql`(select ${sql.ref(`vehicles.${column}`)} from vehicles where vehicles.id = ${sql.ref(`${table}.vehicleId`)})`.as(
-    column,
-  );
-
-export async function readSaleRecord(query, caller, table, id) {
-  return visible(caller, await query.where('id', '=', id).executeTakeFirst(), NOUNS[table]);
-}
-
-/** A page of the caller's records, newest first. */
-export function listSaleRecords(query, caller, { leadId, limit, cursor, ...exact }) {
-  const matching = whereGiven(query, { ...exact, leadId: leadId && currentLeadId(leadId) });
-  return pageOf(inScope(matching, caller, { store: 'storeId', owner: 'ownerId' }), { limit, cursor }, { by: ['id'] });
 }
 
 /** Gives each record to whoever owns its lead now, or to nobody if the lead has left the record's store. */

@@ -1,25 +1,13 @@
 import { after, MINUTE } from '../../../domain/calendar.js';
 import { averageScore } from '../../../domain/test-drive.js';
-import { mapPage } from '../../platform/database/paging.js';
 import { findRow, insertRow, updateRow } from '../../platform/database/rows.js';
 import { conflict, invalid } from '../../platform/errors.js';
-import { newId } from '../../platform/ids.js';
 import { sendSms } from '../calls/sms.js';
 import { checkFile, saveFile } from '../files/files.js';
 import { markContact } from '../leads/follow-ups.js';
-import { changeLeads } from '../leads/lead-batch.js';
 import { readTerms } from './catalogue.js';
 import { addCustomerLink } from './customer-links.js';
-import {
-  changeSaleRecord,
-  heldFor,
-  listSaleRecords,
-  noteSale,
-  readSaleRecord,
-  requireLeadInStore,
-  selectSaleRecords,
-  vehicleField,
-} from './sale-records.js';
+import { addSaleRecord, changeSaleRecord, noteSale, requireLeadInStore } from './sale-records.js';
 import { lockVehicleInStock } from './vehicles.js';
 
 const SLOT_MS = 30 * MINUTE;
@@ -30,22 +18,6 @@ const NOT_NOW = {
   rated: 'This test drive has already been rated',
   cancelled: 'This test drive was cancelled',
 };
-
-const selectDrives = (db) =>
-  selectSaleRecords(db, 'testDrives').select(
-    ['model', 'trim', 'colour', 'vin'].map((column) => vehicleField('testDrives', column)),
-  );
-const present = (drive) => ({ ...drive, signatureUri: drive.signatureId && `/test-drives/${drive.id}/signature` });
-
-export const findTestDrive = (db, id) => selectDrives(db).where('id', '=', id).executeTakeFirst();
-export const readTestDrive = async (db, caller, id) =>
-  present(await readSaleRecord(selectDrives(db), caller, 'testDrives', id));
-
-/** Lists are cached on phones, so they leave out the licence number and the agreement. */
-export async function listTestDrives(db, caller, filters) {
-  const page = await listSaleRecords(selectDrives(db), caller, filters);
-  return mapPage(page, ({ licenceNo: _licenceNo, agreement: _agreement, ...drive }) => present(drive));
-}
 
 async function noteDrive(batch, lead, drive, type, details, contact) {
   const { model } = await findRow(batch.tx, 'vehicles', drive.vehicleId);
@@ -74,12 +46,11 @@ async function requireFreeSlot(tx, vehicleId, at) {
 
 /** Gives the test drive's id. */
 export function bookTestDrive(tx, caller, { leadId, vehicleId, kind, at }) {
-  return changeLeads(tx, caller, async (batch) => {
-    const lead = await batch.lockVisible(leadId);
+  return addSaleRecord(tx, caller, leadId, async (draft, batch, lead) => {
     const contact = markContact(batch, lead);
     await lockVehicleInStock(tx, caller, vehicleId, lead.storeId);
     await requireFreeSlot(tx, vehicleId, at);
-    const drive = await insertRow(tx, 'testDrives', { id: newId(), ...heldFor(lead), vehicleId, kind, at });
+    const drive = await insertRow(tx, 'testDrives', { ...draft, vehicleId, kind, at });
     await noteDrive(batch, lead, drive, 'test_drive.booked', { bookedFor: at }, contact);
     return drive.id;
   });
@@ -133,13 +104,13 @@ export function rateTestDrive(tx, actor, id, { satisfaction }) {
 export function sendSurvey(tx, caller, id, { publicUrl, bySms }) {
   return changeDrive(tx, caller, id, 'signed', async (drive, batch, lead) => {
     requireLeadInStore(lead, drive);
-    const url = await addCustomerLink(tx, 'survey', drive, publicUrl);
+    const link = await addCustomerLink(tx, 'survey', drive, publicUrl);
     if (bySms) {
-      const text = `${batch.rules.stores.get(drive.storeId).name}: how was your test ${drive.kind}? ${url}`;
+      const text = `${batch.rules.stores.get(drive.storeId).name}: how was your test ${drive.kind}? ${link.url}`;
       await sendSms(tx, caller, { lead, text, about: 'questionnaire' });
     } else {
       await noteDrive(batch, lead, drive, 'test_drive.survey_sent');
     }
-    return { url };
+    return link;
   });
 }

@@ -39,6 +39,18 @@ test('only an in-stock vehicle can be booked, and not twice at one time', async 
   assert.equal(await bookAgain(), 201);
 });
 
+test('bookings are listed soonest first, page by page', async () => {
+  const store = await world.addStore();
+  const [sooner, later] = [await book(store), await book(store, { at: after(at, HOUR) })];
+  await signed(store);
+  const first = await store.manager.get('/test-drives?status=booked&limit=1');
+  const rest = await store.manager.list(`/test-drives?status=booked&cursor=${first.nextCursor}`);
+  assert.deepEqual(
+    [...first.items, ...rest].map(({ id }) => id),
+    [sooner.id, later.id],
+  );
+});
+
 test('a driver gives a licence and a real signature, once, and a passenger only signs', async () => {
   const store = await world.addStore();
   const drive = await book(store);

@@ -56,6 +56,18 @@ export async function changeVehicle(tx, caller, id, changes) {
   await updateRow(tx, 'vehicles', id, { ...changes, search: searchTextOf(vehicle) });
 }
 
+/** For a vehicle listed by mistake or gone elsewhere. One that a customer's record names must stay. */
+export async function removeVehicle(tx, caller, id) {
+  const vehicle = visible(caller, await lockRow(tx, 'vehicles', id), 'vehicle');
+  for (const table of ['orders', 'testDrives']) {
+    if (await tx.selectFrom(table).select('id').where('vehicleId', '=', id).limit(1).executeTakeFirst())
+      throw conflict('vehicle_in_use', 'This vehicle has an order or a test drive, so it cannot be removed');
+  }
+  await tx.deleteFrom('vehicles').where('id', '=', id).execute();
+  pushRefresh(tx, toWatchers(vehicle));
+  return present(vehicle);
+}
+
 /** Of several who want one vehicle at once, the first to take this lock gets it. */
 export async function lockVehicleInStock(tx, caller, id, storeId) {
   const vehicle = visible(caller, await lockRow(tx, 'vehicles', id), 'vehicle');

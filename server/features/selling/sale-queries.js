@@ -1,0 +1,60 @@
+import { sql } from 'kysely';
+import { phoneSearchDigits } from '../../../domain/phone.js';
+import { fold } from '../../../domain/text.js';
+import { pageOf } from '../../platform/database/paging.js';
+import { containsText, whereGiven } from '../../platform/database/rows.js';
+import { loadNetwork } from '../accounts/network.js';
+import { inScope, visible } from '../accounts/scope.js';
+import { currentLeadId } from '../leads/lead-rows.js';
+import { nameFrom } from '../leads/queries.js';
+import { SALE_NOUNS } from './sale-records.js';
+
+const NEWEST_FIRST = { by: ['id'] };
+
+const allOf = (conditions) => sql.join(conditions, sql` and `);
+const idsFound = (table, words) =>
+  sql`(select id from ${sql.table(table)} where ${allOf(words.map((word) => containsText('search', word)))})`;
+
+/** The test drives or orders that `text` finds: by the customer's name or phone, the vehicle, or an order's number. */
+export async function foundByText(db, table, text) {
+  const words = fold(text).split(' ');
+  const digits = phoneSearchDigits(text, (await loadNetwork(db)).settings.country);
+  const number = table === 'orders' && /^#?(\d{1,9})$/.exec(text)?.[1];
+  const ways = [
+    sql`lead_id in ${idsFound('leads', digits ? [digits] : words)}`,
+    sql`vehicle_id in ${idsFound('vehicles', words)}`,
+    ...(number ? [sql`number = ${Number(number)}`] : []),
+  ];
+  return sql`(${sql.join(ways, sql` or `)})`;
+}
+
+/** Looked up for each row of a page, so that the planner never joins whole tables. */
+export const vehicleFields = (table, columns) =>
+  columns.map((column) =>
+    sql`(select ${sql.ref(`vehicles.${column}`)} from vehicles where vehicles.id = ${sql.ref(`${table}.vehicleId`)})`.as(
+      column,
+    ),
+  );
+
+/** The ways to read quotes, test drives or orders, each with its names and the `extraFields`. */
+export function saleQueries(table, extraFields) {
+  const select = (db) =>
+    db
+      .selectFrom(table)
+      .selectAll(table)
+      .select([
+        nameFrom('leads', `${table}.leadId`).as('leadName'),
+        nameFrom('stores', `${table}.storeId`).as('storeName'),
+        nameFrom('users', `${table}.ownerId`).as('ownerName'),
+        ...extraFields,
+      ]);
+  const find = (db, id) => select(db).where('id', '=', id).executeTakeFirst();
+
+  async function list(db, caller, { leadId, q, limit, cursor, ...exact }, { where, order = NEWEST_FIRST } = {}) {
+    let records = whereGiven(select(db), { ...exact, leadId: leadId && currentLeadId(leadId) });
+    if (where) records = records.where(where);
+    if (q) records = records.where(await foundByText(db, table, q));
+    return pageOf(inScope(records, caller, { store: 'storeId', owner: 'ownerId' }), { limit, cursor }, order);
+  }
+  return { find, list, read: async (db, caller, id) => visible(caller, await find(db, id), SALE_NOUNS[table]) };
+}
