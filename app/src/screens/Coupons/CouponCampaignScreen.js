@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card, Fact, RowCard } from '../../components/Card';
+import { ExportButton } from '../../components/ExportButton';
 import { ReasonSheet } from '../../components/form/ReasonSheet';
 import { Input } from '../../components/Input';
 import { PagedList } from '../../components/PagedList';
@@ -16,7 +17,6 @@ import { useCampaign, useCodes, useLedger, useVoidCampaign, useVoidCoupon } from
 import { useFormat } from '../../utils/useFormat';
 import { AddCodesSheet } from './AddCodesSheet';
 import { CampaignSheet } from './CampaignSheet';
-import { ExportButton } from './ExportButton';
 import { LedgerLine } from './Ledger';
 import { PrintSheet } from './PrintSheet';
 import { StateBadge, Ticket } from './Ticket';

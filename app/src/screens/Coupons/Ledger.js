@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowCard } from '../../components/Card';
+import { ExportButton } from '../../components/ExportButton';
 import { PagedList } from '../../components/PagedList';
 import { Empty } from '../../components/QueryStates';
 import { Screen } from '../../components/Screen';
@@ -10,7 +11,6 @@ import { useOpen } from '../../navigation/AreasContext';
 import { useLedger } from '../../redux/endpoints/coupons';
 import { joinParts } from '../../utils/joinParts';
 import { useFormat } from '../../utils/useFormat';
-import { ExportButton } from './ExportButton';
 import { LINE_LOOKS } from './timelineEntries';
 
 export function LedgerLine({ line, onPress }) {

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { dayOf, shiftDay } from '../../../../domain/calendar';
 import { daysOfMonths, shiftMonth } from '../../../../domain/coupons';
 import { Card, Fact } from '../../components/Card';
+import { ExportButton } from '../../components/ExportButton';
 import { PagedList } from '../../components/PagedList';
 import { optionsOf, Picker } from '../../components/Picker';
 import { Empty } from '../../components/QueryStates';
@@ -17,7 +18,6 @@ import { useAllCampaigns, useSettlement } from '../../redux/endpoints/coupons';
 import { useProfile } from '../../redux/session';
 import { joinParts } from '../../utils/joinParts';
 import { useFormat } from '../../utils/useFormat';
-import { ExportButton } from './ExportButton';
 
 const SPANS_IN_MONTHS = [3, 12];
 const SINGLE_MONTHS = 24;

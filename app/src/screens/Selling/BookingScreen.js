@@ -4,10 +4,10 @@ import { DRIVE_KINDS } from '../../../../domain/test-drive';
 import { Card } from '../../components/Card';
 import { ChipsField } from '../../components/form/ChoiceFields';
 import { DateTimeField } from '../../components/form/DateFields';
+import { FormScreen, WhenLoaded } from '../../components/form/FormScreen';
 import { useSaveForm } from '../../components/form/useSaveForm';
 import { useLead } from '../../redux/endpoints/leads';
 import { useBookTestDrive } from '../../redux/endpoints/selling';
-import { FormScreen, WhenLoaded } from './FormScreen';
 import { VehicleField } from './VehicleField';
 
 function BookingForm({ lead, onBooked }) {

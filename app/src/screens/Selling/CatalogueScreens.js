@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { insuranceRateSchema, priceSchema, termsSchema, vinPrefixSchema } from '../../../../domain/schemas/selling';
 import { RowCard } from '../../components/Card';
 import { EditSheet } from '../../components/form/EditSheet';
+import { FormScreen, WhenLoaded } from '../../components/form/FormScreen';
 import { NumberField, TextField } from '../../components/form/TextFields';
 import { useSaveForm } from '../../components/form/useSaveForm';
 import { RecordListScreen } from '../../components/RecordListScreen';
@@ -14,7 +15,6 @@ import { insuranceRates, prices, useChangeTerms, useTerms, vinPrefixes } from '.
 import { joinParts } from '../../utils/joinParts';
 import { useFormat } from '../../utils/useFormat';
 import { carName } from './carName';
-import { FormScreen, WhenLoaded } from './FormScreen';
 
 const ICONS = {
   Prices: 'pricetag-outline',

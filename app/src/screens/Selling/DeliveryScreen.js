@@ -6,6 +6,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Field } from '../../components/form/Field';
+import { FormScreen, WhenLoaded } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextFields';
 import { useSaveForm } from '../../components/form/useSaveForm';
 import { Icon } from '../../components/Icon';
@@ -19,7 +20,6 @@ import { joinParts } from '../../utils/joinParts';
 import { useUpload } from '../../utils/useTransfers';
 import { carName } from './carName';
 import { DeliveryPhoto } from './DeliveryPhoto';
-import { FormScreen, WhenLoaded } from './FormScreen';
 
 function Checklist({ value: done, onChange }) {
   const { t } = useTranslation();

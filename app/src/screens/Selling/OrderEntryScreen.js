@@ -4,6 +4,7 @@ import { orderSchema } from '../../../../domain/schemas/selling';
 import { Button } from '../../components/Button';
 import { Card, Fact } from '../../components/Card';
 import { PickerField } from '../../components/form/ChoiceFields';
+import { FormScreen, WhenLoaded } from '../../components/form/FormScreen';
 import { useSaveForm } from '../../components/form/useSaveForm';
 import { Empty } from '../../components/QueryStates';
 import { Screen } from '../../components/Screen';
@@ -12,7 +13,6 @@ import { usePlaceOrder, useQuotes } from '../../redux/endpoints/selling';
 import { joinParts } from '../../utils/joinParts';
 import { useFormat } from '../../utils/useFormat';
 import { carName } from './carName';
-import { FormScreen, WhenLoaded } from './FormScreen';
 import { VehicleField } from './VehicleField';
 
 function OrderForm({ quotes, quoteId = quotes.find(isOfferable)?.id ?? null, onPlaced }) {

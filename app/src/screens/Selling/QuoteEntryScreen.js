@@ -7,6 +7,7 @@ import { Banner } from '../../components/Banner';
 import { Button, IconButton } from '../../components/Button';
 import { Card, Fact } from '../../components/Card';
 import { ChipsField, PickerField } from '../../components/form/ChoiceFields';
+import { FormScreen, WhenLoaded } from '../../components/form/FormScreen';
 import { NumberField, TextField } from '../../components/form/TextFields';
 import { useSaveForm } from '../../components/form/useSaveForm';
 import { layout, space } from '../../constants/theme';
@@ -14,7 +15,6 @@ import { useLead } from '../../redux/endpoints/leads';
 import { prices, useAddQuote, useChangeQuote, useQuote } from '../../redux/endpoints/selling';
 import { useProfile } from '../../redux/session';
 import { useFormat } from '../../utils/useFormat';
-import { FormScreen, WhenLoaded } from './FormScreen';
 
 const asOption = (text) => ({ value: text, label: text });
 

@@ -2,13 +2,13 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { signingSchema } from '../../../../domain/schemas/selling';
 import { Card, Fact } from '../../components/Card';
+import { FormScreen, WhenLoaded } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextFields';
 import { useSaveForm } from '../../components/form/useSaveForm';
 import { Text } from '../../components/Text';
 import { useSignTestDrive, useTerms, useTestDrive } from '../../redux/endpoints/selling';
 import { joinParts } from '../../utils/joinParts';
 import { carName } from './carName';
-import { FormScreen, WhenLoaded } from './FormScreen';
 import { SignatureField } from './SignatureField';
 
 function SigningForm({ drive, terms, onSigned }) {

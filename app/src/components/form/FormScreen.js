@@ -1,8 +1,8 @@
-import { ErrorBanner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { LeaveGuard } from '../../components/form/DiscardQuestion';
-import { Loaded } from '../../components/QueryStates';
-import { Screen } from '../../components/Screen';
+import { ErrorBanner } from '../Banner';
+import { Button } from '../Button';
+import { Loaded } from '../QueryStates';
+import { Screen } from '../Screen';
+import { LeaveGuard } from './DiscardQuestion';
 
 /** A screen for a `useSaveForm` form. `summary` stays in view above the Save button. */
 export function FormScreen({ form, saveTitle, summary, children, ...props }) {
