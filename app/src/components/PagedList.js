@@ -1,10 +1,27 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { layout, space } from '../constants/theme';
+import { useIsWide } from '../utils/useIsWide';
 import { LoadFailure, Loading } from './QueryStates';
+import { TableHead, TableRow } from './Table';
 
-/** The rows of a `pagedQuery`, with its loading, failed and `empty` states. `row(item)` draws one. `dense` suits a table. */
-export function PagedList({ query, row, empty, header, dense, keyOf = (item) => String(item.id) }) {
+/**
+ * The rows of a `pagedQuery`, with its loading, failed and `empty` states. `row(item, onPress)` draws one, where
+ * `pressOf(item)` gives what a press does, if anything. With `columns` (see Table.js) a wide screen shows a table.
+ * `tableRow(item)` then replaces the plain `TableRow`, for rows that need hooks or are memoised.
+ */
+export function PagedList({
+  query,
+  row,
+  pressOf,
+  columns,
+  tableRow = (item, onPress) => <TableRow columns={columns} item={item} onPress={onPress} />,
+  empty,
+  header,
+  dense,
+  keyOf = (item) => String(item.id),
+}) {
+  const isTable = useIsWide() && Boolean(columns);
   const [isPulled, setPulled] = useState(false);
   const { items, data, error, hasNextPage, isFetching } = query;
 
@@ -29,12 +46,20 @@ export function PagedList({ query, row, empty, header, dense, keyOf = (item) => 
     setPulled(false);
   }
 
+  const hasTableHead = isTable && items.length > 0;
+  const notes = Boolean(error || header) && (
+    <View style={[layout.stack, isTable && styles.aboveTable]}>
+      <LoadFailure query={query} />
+      {header}
+    </View>
+  );
+
   return (
     <FlatList
       data={items}
       keyExtractor={keyOf}
-      renderItem={({ item }) => row(item)}
-      contentContainerStyle={[layout.content, dense && styles.dense]}
+      renderItem={({ item }) => (isTable ? tableRow : row)(item, pressOf?.(item))}
+      contentContainerStyle={[layout.content, (isTable || dense) && styles.table]}
       onViewableItemsChanged={reportRowsInView}
       keyboardShouldPersistTaps="handled"
       windowSize={7}
@@ -43,12 +68,12 @@ export function PagedList({ query, row, empty, header, dense, keyOf = (item) => 
       onRefresh={refresh}
       onEndReached={() => setAtEnd(true)}
       onEndReachedThreshold={2}
-      ListHeaderComponentStyle={[layout.stack, dense && styles.denseHeader]}
+      stickyHeaderIndices={hasTableHead && !notes ? [0] : undefined}
       ListHeaderComponent={
-        error || header ? (
+        notes || hasTableHead ? (
           <>
-            <LoadFailure query={query} />
-            {header}
+            {notes}
+            {hasTableHead && <TableHead columns={columns} />}
           </>
         ) : null
       }
@@ -59,6 +84,6 @@ export function PagedList({ query, row, empty, header, dense, keyOf = (item) => 
 }
 
 const styles = StyleSheet.create({
-  dense: { gap: 0, paddingTop: 0, maxWidth: '100%' },
-  denseHeader: { paddingVertical: space.md },
+  table: { gap: 0, maxWidth: '100%' },
+  aboveTable: { paddingBottom: space.md },
 });

@@ -14,7 +14,9 @@ export function StaffScreen() {
   const { role } = useProfile();
   const stores = useStores().items;
   const [storeId, setStoreId] = useState(null);
-  const stateOf = (user) => (user.active ? user.suspended && t('staff.suspended') : t('common.inactive'));
+  const storeOf = (user) => stores.find(({ id }) => id === user.storeId)?.name;
+  const badgeOf = ({ active, suspended }) =>
+    (!active || suspended) && <Badge text={t(active ? 'staff.suspended' : 'common.inactive')} tone="orange" />;
 
   return (
     <RecordListScreen
@@ -33,17 +35,21 @@ export function StaffScreen() {
       }
       empty={{ icon: 'people-outline', title: t('staff.none') }}
       editor={(user, close) => <UserSheet user={user} stores={stores} onClose={close} />}
+      canEdit={(user) => role === 'admin' || user.role === 'consultant'}
+      columns={[
+        { title: t('common.name'), flex: 2, cell: (user) => [user.name, user.account] },
+        { title: t('staff.role'), cell: (user) => t(`roles.${user.role}`) },
+        { title: t('staff.store'), flex: 2, cell: storeOf },
+        { title: t('common.status'), cell: (user) => badgeOf(user) || t('common.active') },
+      ]}
       row={(user, edit) => (
         <RowCard
           icon="person-outline"
           tone="purple"
           title={user.name}
-          details={[
-            joinParts(t(`roles.${user.role}`), stores.find(({ id }) => id === user.storeId)?.name),
-            user.account,
-          ]}
-          aside={stateOf(user) && <Badge text={stateOf(user)} tone="orange" />}
-          onPress={role === 'admin' || user.role === 'consultant' ? edit : undefined}
+          details={[joinParts(t(`roles.${user.role}`), storeOf(user)), user.account]}
+          aside={badgeOf(user)}
+          onPress={edit}
         />
       )}
     />
