@@ -34,6 +34,12 @@ export const FOLLOWED_UP_IN_TIME = 'followed_up_in_time';
 
 export const isOfferedReturn = ({ poolReason }) => ['recalled_from_store', FOLLOWED_UP_IN_TIME].includes(poolReason);
 
+/** A lead's `recalledFrom` with `storeIds` at its end, where the store that a return goes to stands. */
+export const endingWith = (recalledFrom, storeIds) => [
+  ...recalledFrom.filter((storeId) => !storeIds.includes(storeId)),
+  ...storeIds,
+];
+
 /** Why a lead stays in the pool. A full store comes first, because that clears by itself. */
 export function unmatchedReason(passedOver) {
   const reasons = passedOver.map(({ reason }) => reason);

@@ -25,10 +25,14 @@ const urgency = ({ role }) =>
 
 const countOf = (query) => countUpTo(query, COUNT_LIMIT);
 
-/** Counts, and the first few leads of each view and tasks of the day. A lead appears once, where it is most urgent. */
+/**
+ * Counts, the first few leads of each view and tasks of the day and, on a light day, what comes after it.
+ * A lead appears once, where it is most urgent.
+ */
 export async function readHome(db, caller) {
   const { counted, listed } = VIEWS_BY_ROLE[caller.role];
-  const dueToday = tasksOf(db, caller).where((await taskViews(db, caller)).today);
+  const { today, upcoming } = await taskViews(db, caller);
+  const dueToday = tasksOf(db, caller).where(today);
   const counts = await db
     .selectNoFrom([
       ...counted.map((view) => countOf(leadsInScope(db.selectFrom('leads'), caller).where(VIEWS[view]())).as(view)),
@@ -45,7 +49,10 @@ export async function readHome(db, caller) {
     leads[view] = counts[view] > 0 ? await inView.orderBy(urgency(caller)).orderBy('id').limit(SHOWN).execute() : [];
   }
 
-  const otherTasks = dueToday.where(sql`(tasks.kind = 'manual' or not ${isAny('tasks.leadId', shownIds())})`);
-  const tasks = counts.tasksDue > 0 ? await otherTasks.orderBy('dueAt').limit(SHOWN).execute() : [];
-  return { counts, countLimit: COUNT_LIMIT, leads, tasks };
+  const isNotShown = sql`(tasks.kind = 'manual' or not ${isAny('tasks.leadId', shownIds())})`;
+  const firstOf = (query) => query.where(isNotShown).orderBy('dueAt').limit(SHOWN).execute();
+  const tasks = counts.tasksDue > 0 ? await firstOf(dueToday) : [];
+  const isLightDay = shownIds().length + tasks.length < SHOWN;
+  const upcomingTasks = isLightDay ? await firstOf(tasksOf(db, caller).where(upcoming)) : [];
+  return { counts, countLimit: COUNT_LIMIT, leads, tasks, upcomingTasks };
 }

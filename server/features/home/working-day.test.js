@@ -182,6 +182,15 @@ test('Home lists the most urgent first, and no lead twice', async () => {
   assert.deepEqual([tasks, counts], [[], { fresh: 3, overdue: 2, inStores: 3, tasksDue: 2 }]);
 });
 
+test('on a light day Home shows what comes next', async () => {
+  const { consultant, manager } = await world.addStore();
+  const lead = await addLead(consultant);
+  const upcomingOf = async (user) => (await user.get('/home')).upcomingTasks.map(({ leadId }) => leadId);
+  assert.deepEqual(await upcomingOf(consultant), []);
+  await consultant.post('/follow-ups', { leadId: lead.id, type: 'call', note: '' });
+  assert.deepEqual([await upcomingOf(consultant), await upcomingOf(manager)], [[lead.id], []]);
+});
+
 test('the inbox counts what came after the last reading, and names only leads that the reader may know', async () => {
   const { consultant, manager } = await world.addStore();
   const [first, second] = [await addLead(manager), await addLead(manager)];

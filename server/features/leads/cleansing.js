@@ -1,3 +1,4 @@
+import { FOLLOWED_UP_IN_TIME } from '../../../domain/dispatch.js';
 import { causeOfResult } from '../../../domain/lifecycle.js';
 import { dispatchByRules } from './dispatching.js';
 import { TOUCHED } from './lead-batch.js';
@@ -14,7 +15,10 @@ export function startCleansing(batch, lead, why) {
  */
 export async function applyCallResults(batch, calls) {
   for (const { lead, result, details } of calls) {
+    const { poolReason } = lead;
     const move = batch.move(lead, causeOfResult(lead, result));
+    // Verifying a lead does not take back the offer to return it.
+    if (move.to === 'valid' && poolReason === FOLLOWED_UP_IN_TIME) lead.poolReason = poolReason;
     lead.unreachableCount = result === 'unreachable' ? lead.unreachableCount + 1 : 0;
     if (batch.actor.kind === 'user') Object.assign(lead, TOUCHED);
     if (move.to === 'lost') lead.lostReason = NOT_INTERESTED;

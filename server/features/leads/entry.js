@@ -46,7 +46,8 @@ export function requireSource({ rules }, sourceId) {
 
 function storeForEntry({ actor, rules }, storeId) {
   if (actor.role !== 'admin' && storeId && storeId !== actor.storeId) throw forbidden();
-  if (storeId && !rules.stores.has(storeId)) throw invalid({ storeId: 'No such store' });
+  if (actor.role === 'admin' && storeId && !rules.stores.get(storeId)?.active)
+    throw invalid({ storeId: 'Choose an active store' });
   return storeId ?? actor.storeId;
 }
 

@@ -254,3 +254,27 @@ test('a follow-up is read by its id, by those who may open its lead', async () =
   assert.deepEqual(await store.manager.get(`/follow-ups/${followUp.id}`), followUp);
   assert.equal((await other.manager.send('GET', `/follow-ups/${followUp.id}`)).status, 403);
 });
+
+test('a follow-up ends the round of calls, so a later unreachable is a first one', async () => {
+  const { consultant } = await world.addStore();
+  const lead = await world.addLead(consultant);
+  await cleanse(lead, 'unreachable');
+  await followUp(consultant, lead);
+  assert.equal((await cleanse(lead, 'unreachable')).status, 'following');
+});
+
+test('only an admin is shown that two stores have the same customer', async () => {
+  const [first, second] = [await world.addStore(), await world.addStore()];
+  const lead = await world.addLead(first.consultant);
+  await world.addLead(second.consultant, { otherPhones: [lead.phone] });
+  assert.deepEqual(
+    (await admin.list(`/leads/${lead.id}/twins`)).map(({ storeName }) => storeName),
+    [second.name],
+  );
+  assert.equal((await first.manager.send('GET', `/leads/${lead.id}/twins`)).status, 403);
+});
+
+test('an admin cannot enter a lead for an inactive store', async () => {
+  const { id: storeId } = await world.addStore({ active: false });
+  await assert.rejects(world.addLead(admin, { storeId }), /Choose an active store/);
+});

@@ -1,3 +1,4 @@
+import { endingWith, FOLLOWED_UP_IN_TIME } from '../../../domain/dispatch.js';
 import { NOTES_LIMIT } from '../../../domain/schemas/leads.js';
 import { isBlank } from '../../../domain/text.js';
 import { distinct } from '../../platform/collections.js';
@@ -38,9 +39,9 @@ export function mergeLeads(batch, survivor, absorbed, index, move = {}) {
   addPhones(survivor, phonesOf(absorbed), index);
   fillBlanks(survivor, absorbed);
   appendNotes(survivor, absorbed.notes);
-  // The latest recall stays last, because that is the store that a return goes to.
-  const earlier = survivor.recalledFrom.filter((storeId) => !absorbed.recalledFrom.includes(storeId));
-  survivor.recalledFrom = [...earlier, ...absorbed.recalledFrom];
+  // A return goes to the store of the latest recall, unless another is already offered it.
+  const [earlier, later] = survivor.poolReason === FOLLOWED_UP_IN_TIME ? [absorbed, survivor] : [survivor, absorbed];
+  survivor.recalledFrom = endingWith(earlier.recalledFrom, later.recalledFrom);
   for (const count of ['enquiries', 'testDrives', 'openOrders']) survivor[count] += absorbed[count];
   batch.note(survivor, 'lead.merged', { ...move, absorbedId: absorbed.id });
   batch.remove(absorbed);

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { after, HOUR, MINUTE } from '../../../domain/calendar.js';
 import { clock } from '../../platform/clock.js';
+import { idsOf } from '../../platform/collections.js';
 import { newPhone, worldForFile } from '../../testing/world.js';
 
 const world = await worldForFile();
@@ -165,4 +166,46 @@ test('only a follow-up made before the recall offers the admin to return the lea
     (await admin.list('/notices')).find(({ leadId }) => leadId === lead.id).type,
     'lead.followed_up_in_time',
   );
+});
+
+test('a follow-up made in time sends a merged lead back to that store and owner, even after verification', async () => {
+  const [first, second, third] = [await storeWithLead(), await world.addStore(), await world.addStore()];
+  const { phone } = first.lead;
+  const [twin, laterTwin] = [
+    await world.addLead(second.consultant, { phone }),
+    await world.addLead(third.consultant, { phone }),
+  ];
+  const act = (action, leads, fields) => admin.post(`/leads/${action}`, { leadIds: idsOf(leads), ...fields });
+  await admin.patch(`/leads/${first.lead.id}`, { region: 'Nowhere' });
+  await act('recall', [first.lead, twin], { reason: 'Silent' });
+  await first.consultant.post('/follow-ups', followUpOf(first.lead.id, { at: minutesAgo(1) }));
+  await act('recall', [laterTwin], { reason: 'Silent' });
+  await act('cleanse', [twin], { result: 'reachable_interested' });
+  await act('return', [twin]);
+  assert.equal((await admin.get(`/leads/${twin.id}`)).ownerId, first.consultant.id);
+});
+
+test('the admins hear of a follow-up made in time on a lead that another store has by now', async () => {
+  const [{ consultant, lead }, other] = [await storeWithLead(), await world.addStore()];
+  await admin.post('/leads/recall', { leadIds: [lead.id], reason: 'Silent' });
+  assert.deepEqual(await answerOf(admin, 'POST', '/follow-ups', followUpOf(lead.id)), KEPT);
+  await admin.post('/leads/dispatch', { leadIds: [lead.id], storeId: other.id });
+  await consultant.post('/follow-ups', followUpOf(lead.id, { at: minutesAgo(1) }));
+
+  const { status, poolReason } = await admin.get(`/leads/${lead.id}`);
+  const [notice] = await admin.list('/notices');
+  assert.deepEqual([status, poolReason, notice.type], ['valid', null, 'lead.followed_up_in_time']);
+});
+
+test('a follow-up from before a reopening neither clears nor adds to the misses since', async () => {
+  const { consultant, lead } = await storeWithLead();
+  const at = clock.now();
+  await consultant.post(`/leads/${lead.id}/lose`, { reason: 'Postponed' });
+  await world.pass(HOUR);
+  await consultant.post(`/leads/${lead.id}/reopen`);
+  await world.pass(97 * HOUR);
+  const before = await admin.get(`/leads/${lead.id}`);
+  await consultant.post('/follow-ups', followUpOf(lead.id, { at }));
+  const { misses, nextFollowUpAt } = await admin.get(`/leads/${lead.id}`);
+  assert.deepEqual([misses, nextFollowUpAt], [1, before.nextFollowUpAt]);
 });

@@ -1,3 +1,4 @@
+import { endingWith } from '../../../domain/dispatch.js';
 import { isOpen } from '../../../domain/lifecycle.js';
 import { idsOf } from '../../platform/collections.js';
 import { isAny } from '../../platform/database/rows.js';
@@ -21,7 +22,7 @@ export async function recallLeads(batch, leads, why) {
     const survivor = twin ?? lead;
     const subject = { leadId: survivor.id, lead: survivor, recalledId: lead.id };
     batch.note(lead, 'lead.recalled', { ...batch.move(lead, 'recall'), ...why }, subject);
-    const recalledFrom = [...lead.recalledFrom.filter((id) => id !== lead.storeId), lead.storeId];
+    const recalledFrom = endingWith(lead.recalledFrom, [lead.storeId]);
     Object.assign(lead, { storeId: null, ownerId: null, arrivedAt: null, recalledFrom });
 
     if (twin) {

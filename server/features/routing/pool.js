@@ -3,7 +3,7 @@ import { after, MINUTE } from '../../../domain/calendar.js';
 import { FOLLOWED_UP_IN_TIME } from '../../../domain/dispatch.js';
 import { canMove, OPEN_STATUSES } from '../../../domain/lifecycle.js';
 import { clock } from '../../platform/clock.js';
-import { idsOf, indexBy } from '../../platform/collections.js';
+import { groupBy, idsOf, indexBy } from '../../platform/collections.js';
 import { countUpTo } from '../../platform/database/counting.js';
 import { isAny } from '../../platform/database/rows.js';
 import { conflict } from '../../platform/errors.js';
@@ -43,16 +43,17 @@ function storeToReturnTo({ rules }, lead) {
 async function restoreOwners(batch, leads) {
   const recalls = await batch.tx
     .selectFrom('events')
-    .select(['leadId', 'ownerId'])
+    .select(['leadId', 'storeId', 'ownerId'])
     .where(isAny('leadId', idsOf(leads)))
     .where('type', '=', 'lead.recalled')
     .orderBy('id')
     .execute();
-  const lastRecalls = indexBy(recalls, 'leadId');
+  const recallsByLead = groupBy(recalls, ({ leadId }) => leadId);
   const ownerIds = recalls.flatMap(({ ownerId }) => ownerId ?? []);
   const owners = indexBy(await holdActiveUsers(batch.tx, ownerIds));
   for (const lead of leads) {
-    const owner = owners.get(lastRecalls.get(lead.id)?.ownerId);
+    const recall = recallsByLead.get(lead.id)?.findLast(({ storeId }) => storeId === lead.storeId);
+    const owner = owners.get(recall?.ownerId);
     if (lead.storeId && owner?.storeId === lead.storeId) assignLead(batch, lead, owner, { how: 'returned' });
   }
 }

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { ADMINS, MANAGEMENT, STAFF } from '../../../domain/roles.js';
-import { id, idParams, ids, requiredText } from '../../../domain/schemas/fields.js';
+import { id, idParams, ids, pageQuery, requiredText } from '../../../domain/schemas/fields.js';
 import { heirsSchema, shareSchema } from '../../../domain/schemas/rules.js';
 import { inheritLeads, inheritWork, readOpenWork } from './inheritance.js';
 import { readWaitingLeads, returnMany } from './pool.js';
 import { readRescoring } from './rescoring.js';
 import { changeShare, changeTeam, readShare, readTeam } from './team.js';
 import { requestTransfer } from './transfers.js';
+import { listTwins } from './twins.js';
 
 const withHeirs = (fields) =>
   z
@@ -41,6 +42,15 @@ export const routes = [
     summary: 'Send pool leads back to the store that they were recalled from, with an outcome for each lead',
     body: z.object({ leadIds: ids() }),
     write: (tx, { caller, body }) => returnMany(tx, caller, body),
+  },
+  {
+    method: 'GET',
+    url: '/leads/:id/twins',
+    access: ADMINS,
+    summary: 'The leads that other stores, or the pool, have for the same customer',
+    params: idParams,
+    query: pageQuery,
+    read: (db, { caller, params, query }) => listTwins(db, caller, params.id, query),
   },
   {
     method: 'GET',
