@@ -20,10 +20,14 @@ function paymentOn(principal, annualPercent, months) {
 export function financePlan({ price, downPaymentPercent, annualPercent, months }, currency) {
   const downPayment = percentOf(toMinor(price, currency), downPaymentPercent);
   const principal = toMinor(price, currency) - downPayment;
+  const payment = paymentOn(principal, annualPercent, months);
+  // What rounding the payment gains or loses is no interest.
+  const interest = annualPercent === 0 ? 0 : Math.max(0, payment * months - principal);
   return {
     downPayment: toMajor(downPayment, currency),
     principal: toMajor(principal, currency),
-    monthlyPayment: toMajor(paymentOn(principal, annualPercent, months), currency),
+    monthlyPayment: toMajor(payment, currency),
+    interest: toMajor(interest, currency),
   };
 }
 

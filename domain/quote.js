@@ -17,6 +17,9 @@ export const needsApproval = (discount, threshold, currency) =>
 /** Only such a quote can be shared or ordered. */
 export const isOfferable = ({ status }) => status === 'ready' || status === 'approved';
 
-/** Whether a vehicle or price is of the quoted model and trim. */
-export const isQuotedCar = (quote, { model, trim }) =>
-  quote.vehicleModel.toLowerCase() === model.toLowerCase() && quote.trim.toLowerCase() === trim.toLowerCase();
+export const isSameName = (one, other) => one.trim().toLowerCase() === other.trim().toLowerCase();
+
+/** Whether two vehicles or prices are of one model and trim. */
+export const isSameCar = (one, other) => isSameName(one.model, other.model) && isSameName(one.trim, other.trim);
+
+export const isQuotedCar = ({ vehicleModel: model, trim }, car) => isSameCar({ model, trim }, car);

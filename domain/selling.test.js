@@ -46,7 +46,7 @@ test('at a rate of 0 the payment is the principal over the term', () => {
 
 test('20,000 over 60 months at 5% is 377.42 a month', () => {
   const plan = financePlan({ price: 25_000, downPaymentPercent: 20, annualPercent: 5, months: 60 }, 'USD');
-  assert.deepEqual(plan, { downPayment: 5000, principal: 20_000, monthlyPayment: 377.42 });
+  assert.deepEqual(plan, { downPayment: 5000, principal: 20_000, monthlyPayment: 377.42, interest: 2645.2 });
 });
 
 test('a premium of exactly half a cent rounds up', () => {

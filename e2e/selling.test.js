@@ -116,6 +116,7 @@ test('a lead becomes a delivered car', async () => {
   await person.type('Fees', 300);
   await person.type('Discount', 1000);
   await person.sees('$29,750.50');
+  await person.sees('1 in stock: Slate grey');
   await person.screenshot('selling-quote-entry');
   await person.tap('Save quote');
   const buyer = await openSharedLink(person);
@@ -172,6 +173,17 @@ test('an order whose reply is lost says "Needs connection", and trying again ord
   assert.equal((await store.manager.list('/vehicles?status=in_stock')).length, 1);
 });
 
+test('an admin finds an order in the table, and is told that the store works it', async () => {
+  const store = await world.addStore({ name: 'Harbour Cars' });
+  const lead = await world.addLead(store.consultant, { name: 'Ingrid Solberg' });
+  await addOrder(world, store, { lead, to: 'confirmed' });
+  const admin = await openAs(world.admin, { path: 'orders?q=solberg', viewport: { width: 1280, height: 800 } });
+  await admin.sees('Amount due');
+  await admin.tapText('Ingrid Solberg');
+  await admin.sees('The staff of Harbour Cars');
+  await admin.seesNo('Mark ready');
+});
+
 test("a VIN fills in a vehicle from the admin's prefixes, and a wrong check digit only warns", async () => {
   const admin = await openAs(world.admin, { path: 'catalogue' });
   await admin.tapText('VIN prefixes');
@@ -195,4 +207,8 @@ test("a VIN fills in a vehicle from the admin's prefixes, and a wrong check digi
   await manager.sees(/Pearl white · 20\d5 · Meridian Motors/);
   await manager.type('Search model, colour or VIN', 'red');
   await manager.sees('No vehicles match');
+  await manager.type('Search model, colour or VIN', '9zzas1a20s0000002');
+  await manager.sees(/^This VIN reads: Meridian · Aster · 20\d5/);
+  await manager.page.reload();
+  await manager.sees('This VIN reads');
 });

@@ -78,6 +78,7 @@ export const signingSchema = termsSchema.extend({
   licenceNo: optionalText(40),
   signature: z.string(SIGN_HERE).min(1, SIGN_HERE).startsWith('data:image/png;base64,', 'Send a PNG as a data URI'),
 });
+export const driverSigningSchema = signingSchema.extend({ licenceNo: requiredText(40) });
 
 const ANSWER_ALL = 'Give each of the five questions a score from 1 to 5';
 export const surveySchema = z.object({

@@ -17,6 +17,7 @@ export const useVehicles = pagedQuery('/vehicles');
 export const useAllVehicles = pagedQuery('/vehicles', { whole: true });
 export const useAddVehicle = command('POST', '/vehicles');
 export const useChangeVehicle = command('PATCH', '/vehicles/:id');
+export const useRemoveVehicle = command('DELETE', '/vehicles/:id');
 
 export const useQuotes = pagedQuery('/quotes', { whole: true });
 export const useQuote = recordQuery('/quotes/:id', { offline: true });

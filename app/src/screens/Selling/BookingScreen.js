@@ -30,7 +30,12 @@ function BookingForm({ lead, onBooked }) {
           hint={t('testDrive.kindHint')}
           options={kinds}
         />
-        <VehicleField form={form} filters={{ storeId: lead.storeId }} noneText={t('testDrive.noVehicle')} />
+        <VehicleField
+          form={form}
+          filters={{ storeId: lead.storeId }}
+          wantedModel={lead.model}
+          noneText={t('testDrive.noVehicle')}
+        />
         <DateTimeField form={form} name="at" label={t('testDrive.time')} />
       </Card>
     </FormScreen>

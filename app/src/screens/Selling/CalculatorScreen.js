@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { financePlan, insurancePremium, TERM_MONTHS } from '../../../../domain/loan';
 import { loanSchema } from '../../../../domain/schemas/selling';
 import { Card, Fact } from '../../components/Card';
+import { Chips } from '../../components/Chips';
 import { NumberField } from '../../components/form/TextFields';
 import { Loaded } from '../../components/QueryStates';
 import { Screen } from '../../components/Screen';
@@ -15,6 +16,8 @@ import { useProfile } from '../../redux/session';
 import { joinParts } from '../../utils/joinParts';
 import { useFormat } from '../../utils/useFormat';
 import { Total } from './Total';
+
+const USUAL_TERMS = [12, 24, 36, 48, 60];
 
 function Premiums({ price }) {
   const { t } = useTranslation();
@@ -88,6 +91,13 @@ export function CalculatorScreen({ route }) {
           label={t('calculator.term')}
           hint={t('calculator.termHint', TERM_MONTHS)}
         />
+        <Chips
+          label={t('calculator.usualTerms')}
+          options={USUAL_TERMS.map((months) => ({ value: months, label: String(months) }))}
+          value={values.months}
+          onChange={(months) => form.setValue('months', months, { shouldValidate: true })}
+        />
+        <Fact label={t('calculator.interest')} value={plan && money(plan.interest)} />
       </Card>
       <Premiums price={loanSchema.shape.price.safeParse(values.price).data} />
     </Screen>

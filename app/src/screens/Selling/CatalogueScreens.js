@@ -7,14 +7,13 @@ import { NumberField, TextField } from '../../components/form/TextFields';
 import { useSaveForm } from '../../components/form/useSaveForm';
 import { RecordListScreen } from '../../components/RecordListScreen';
 import { Screen } from '../../components/Screen';
-import { ConfirmSheet } from '../../components/Sheet';
-import { SheetButton } from '../../components/SheetButton';
 import { Text } from '../../components/Text';
 import { useOpen } from '../../navigation/AreasContext';
 import { insuranceRates, prices, useChangeTerms, useTerms, vinPrefixes } from '../../redux/endpoints/selling';
 import { joinParts } from '../../utils/joinParts';
 import { useFormat } from '../../utils/useFormat';
 import { carName } from './carName';
+import { RemoveButton } from './RemoveButton';
 
 const ICONS = {
   Prices: 'pricetag-outline',
@@ -49,26 +48,22 @@ function EntrySheet({ name, entry, hooks, schema, blank, fields, onClose }) {
     defaults: { ...blank, ...entry },
     save: (values) => (entry.id ? change({ ...values, id: entry.id }) : add(values)).then(onClose),
   });
-  const question = (close) => (
-    <ConfirmSheet
-      title={t('catalogue.removeTitle')}
-      message={t('catalogue.removeMessage')}
-      confirmTitle={t('common.remove')}
-      danger
-      onConfirm={() => remove({ id: entry.id }).then(onClose)}
-      onClose={close}
-    />
-  );
   return (
     <EditSheet form={form} title={t(`catalogue.${name}.one`)} onClose={onClose}>
       {fields(form)}
-      {entry.id && <SheetButton kind="danger" title={t('common.remove')} sheet={question} />}
+      {entry.id && (
+        <RemoveButton
+          title={t('catalogue.removeTitle')}
+          message={t('catalogue.removeMessage')}
+          onRemove={() => remove({ id: entry.id }).then(onClose)}
+        />
+      )}
     </EditSheet>
   );
 }
 
-/** `describe(entry)` gives a row's `[title, value]`, and `fields(form)` draws the sheet's fields. */
-function EntryList({ describe, ...sheet }) {
+/** `describe(entry)` gives a row's `[title, value]` under the two `headings`, and `fields(form)` draws the sheet's fields. */
+function EntryList({ describe, headings, ...sheet }) {
   const { t } = useTranslation();
   const { name, hooks } = sheet;
   return (
@@ -77,6 +72,7 @@ function EntryList({ describe, ...sheet }) {
       query={hooks.useList()}
       empty={{ icon: ICONS[name], title: t(`catalogue.${name}.none`), hint: t(`catalogue.${name}.hint`) }}
       editor={(entry, close) => <EntrySheet entry={entry} onClose={close} {...sheet} />}
+      columns={headings.map((title, index) => ({ title, right: index > 0, cell: (entry) => describe(entry)[index] }))}
       row={(entry, edit) => {
         const [title, value] = describe(entry);
         return <RowCard title={title} aside={<Text variant="strong">{value}</Text>} onPress={edit} />;
@@ -94,6 +90,7 @@ export function PricesScreen() {
       hooks={prices}
       schema={priceSchema}
       blank={{ model: '', trim: '', basePrice: null }}
+      headings={[t('vehicle.one'), t('quote.basePrice')]}
       describe={(price) => [carName(price), format.money(price.basePrice)]}
       fields={(form) => (
         <>
@@ -114,6 +111,7 @@ export function InsuranceRatesScreen() {
       hooks={insuranceRates}
       schema={insuranceRateSchema}
       blank={{ name: '', percent: null }}
+      headings={[t('common.name'), t('catalogue.percentOfPrice')]}
       describe={({ name, percent }) => [name, t('calculator.percent', { percent })]}
       fields={(form) => (
         <>
@@ -133,6 +131,7 @@ export function VinPrefixesScreen() {
       hooks={vinPrefixes}
       schema={vinPrefixSchema}
       blank={{ prefix: '', make: '', model: null }}
+      headings={[t('vehicle.one'), t('catalogue.prefix')]}
       describe={({ prefix, make, model }) => [joinParts(make, model), prefix]}
       fields={(form) => (
         <>

@@ -4,7 +4,7 @@ import { DELIVERY_CHECKLIST } from '../../../../domain/order';
 import { deliverySchema } from '../../../../domain/schemas/selling';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { Card, Fact } from '../../components/Card';
 import { Field } from '../../components/form/Field';
 import { FormScreen, WhenLoaded } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextFields';
@@ -17,6 +17,7 @@ import { colors, layout } from '../../constants/theme';
 import { CAMERA_DENIED, takePhoto } from '../../lib/photo';
 import { deliveryPhotoAddress, useDeliverOrder, useOrder } from '../../redux/endpoints/selling';
 import { joinParts } from '../../utils/joinParts';
+import { useFormat } from '../../utils/useFormat';
 import { useUpload } from '../../utils/useTransfers';
 import { carName } from './carName';
 import { DeliveryPhoto } from './DeliveryPhoto';
@@ -64,6 +65,7 @@ function PhotoStep({ form, order }) {
 
 function DeliveryForm({ order, onDelivered }) {
   const { t } = useTranslation();
+  const { money } = useFormat();
   const deliverOrder = useDeliverOrder();
   const form = useSaveForm({
     schema: deliverySchema,
@@ -77,6 +79,10 @@ function DeliveryForm({ order, onDelivered }) {
       subtitle={joinParts(order.leadName, carName(order))}
       saveTitle={t('delivery.complete')}
     >
+      <Card>
+        <Fact label={t('vehicle.vin')} value={order.vin} />
+        <Fact label={t('order.amountDue')} value={money(order.amountDue)} strong />
+      </Card>
       <Card title={t('delivery.checklist')}>
         <Field form={form} name="checklist">
           {({ value, onChange }) => <Checklist value={value} onChange={onChange} />}
@@ -93,7 +99,7 @@ export function DeliveryScreen({ route, navigation }) {
   const order = useOrder({ id: route.params.id });
   return (
     <WhenLoaded title={t('screens.Delivery')} queries={[order]}>
-      {() => <DeliveryForm order={order.data} onDelivered={navigation.goBack} />}
+      {() => <DeliveryForm order={order.data} onDelivered={({ id }) => navigation.popTo('Order', { id })} />}
     </WhenLoaded>
   );
 }

@@ -13,6 +13,8 @@ import { useProfile } from '../../redux/session';
 import { joinParts } from '../../utils/joinParts';
 import { useFormat } from '../../utils/useFormat';
 import { carName } from './carName';
+import { LeftToStore } from './LeftToStore';
+import { SALE_LOOKS } from './looks';
 import { StatusBadge } from './StatusBadge';
 
 const ACTIONS = [
@@ -21,7 +23,6 @@ const ACTIONS = [
   { screen: 'OrderEntry', icon: 'receipt-outline', title: 'order.action' },
 ];
 
-/** Selling is the store's work, so an admin sees the results but is offered no actions. */
 export function SellingActions({ lead }) {
   const { t } = useTranslation();
   const open = useOpen();
@@ -39,15 +40,9 @@ export function SellingActions({ lead }) {
   ));
 }
 
-const KINDS = {
-  order: { screen: 'Order', icon: 'receipt-outline', tone: 'green' },
-  quote: { screen: 'Quote', icon: 'document-text-outline', tone: 'blue' },
-  testDrive: { screen: 'TestDrive', icon: 'speedometer-outline', tone: 'orange' },
-};
-
 function SaleLine({ of, record, title, detail }) {
   const open = useOpen();
-  const { screen, icon, tone } = KINDS[of];
+  const { screen, icon, tone } = SALE_LOOKS[of];
   return (
     <Touchable style={layout.row} onPress={() => open(screen, { id: record.id })}>
       <TintedIcon name={icon} tone={tone} size={34} />
@@ -63,6 +58,7 @@ function SaleLine({ of, record, title, detail }) {
 export function LeadSales({ lead }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { store } = useProfile();
   const ofLead = { leadId: lead.id };
   const lines = [
     ...useOrders(ofLead).items.map((record) => ({
@@ -84,12 +80,14 @@ export function LeadSales({ lead }) {
       detail: format.dateTime(record.at),
     })),
   ];
-  if (lines.length === 0) return null;
+  const isLeftToStore = !store && canMove(lead, 'followUp');
+  if (lines.length === 0 && !isLeftToStore) return null;
   return (
     <Card title={t('selling.panel')}>
       {lines.map((line) => (
         <SaleLine key={line.record.id} {...line} />
       ))}
+      {isLeftToStore && <LeftToStore record={lead} />}
     </Card>
   );
 }

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isOfferable } from '../../../../domain/quote';
 import { orderSchema } from '../../../../domain/schemas/selling';
@@ -15,7 +17,9 @@ import { useFormat } from '../../utils/useFormat';
 import { carName } from './carName';
 import { VehicleField } from './VehicleField';
 
-function OrderForm({ quotes, quoteId = quotes.find(isOfferable)?.id ?? null, onPlaced }) {
+const canOrder = (quote) => isOfferable(quote) && !quote.isOrdered;
+
+function OrderForm({ quotes, quoteId = quotes.find(canOrder)?.id ?? null, onPlaced }) {
   const { t } = useTranslation();
   const { money } = useFormat();
   const placeOrder = usePlaceOrder();
@@ -29,8 +33,11 @@ function OrderForm({ quotes, quoteId = quotes.find(isOfferable)?.id ?? null, onP
   const options = quotes.map((offered) => ({
     value: offered.id,
     label: joinParts(carName(offered), money(offered.total)),
-    detail: joinParts(t('quote.numbered', { number: offered.number }), t(`quote.status.${offered.status}`)),
-    disabled: !isOfferable(offered),
+    detail: joinParts(
+      t('quote.numbered', { number: offered.number }),
+      t(`quote.status.${offered.isOrdered ? 'ordered' : offered.status}`),
+    ),
+    disabled: !canOrder(offered),
   }));
 
   function chooseQuote(id) {
@@ -46,14 +53,7 @@ function OrderForm({ quotes, quoteId = quotes.find(isOfferable)?.id ?? null, onP
       summary={<Fact label={t('quote.total')} value={quote && money(quote.total)} strong />}
     >
       <Card>
-        <PickerField
-          form={form}
-          name="quoteId"
-          label={t('screens.Quote')}
-          hint={quotes.some(isOfferable) ? null : t('order.noApprovedQuote')}
-          options={options}
-          onChange={chooseQuote}
-        />
+        <PickerField form={form} name="quoteId" label={t('screens.Quote')} options={options} onChange={chooseQuote} />
         {quote && (
           <VehicleField
             form={form}
@@ -67,26 +67,46 @@ function OrderForm({ quotes, quoteId = quotes.find(isOfferable)?.id ?? null, onP
   );
 }
 
+function NoQuote({ leadId, quotes }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const held = quotes.find((quote) => !isOfferable(quote));
+  return (
+    <Screen title={t('screens.OrderEntry')} scroll>
+      <Empty
+        icon="document-text-outline"
+        title={t('order.noQuote')}
+        hint={t(held ? 'order.noApprovedQuote' : 'order.noQuoteHint')}
+      >
+        {held && <Button title={t('order.openQuote')} onPress={() => navigation.replace('Quote', { id: held.id })} />}
+        <Button
+          kind={held ? 'outline' : 'primary'}
+          title={t('quote.action')}
+          onPress={() => navigation.replace('QuoteEntry', { leadId })}
+        />
+      </Empty>
+    </Screen>
+  );
+}
+
 export function OrderEntryScreen({ route, navigation }) {
   const { t } = useTranslation();
   const { leadId, quoteId } = route.params;
   const quotes = useQuotes({ leadId });
-  const title = t('screens.OrderEntry');
+  // Once shown the form stays: after a lost reply its quote is ordered already, and trying again must still work.
+  const [hasForm, setHasForm] = useState(false);
+  if (!hasForm && quotes.items.some(canOrder)) setHasForm(true);
   return (
-    <WhenLoaded title={title} queries={[quotes]}>
+    <WhenLoaded title={t('screens.OrderEntry')} queries={[quotes]}>
       {() =>
-        quotes.items.length > 0 ? (
+        hasForm ? (
           <OrderForm
             quotes={quotes.items}
             quoteId={quoteId}
             onPlaced={({ id }) => navigation.replace('Order', { id })}
           />
         ) : (
-          <Screen title={title} scroll>
-            <Empty icon="document-text-outline" title={t('order.noQuote')} hint={t('order.noQuoteHint')}>
-              <Button title={t('quote.action')} onPress={() => navigation.replace('QuoteEntry', { leadId })} />
-            </Empty>
-          </Screen>
+          <NoQuote leadId={leadId} quotes={quotes.items} />
         )
       }
     </WhenLoaded>

@@ -13,9 +13,11 @@ import { Text } from '../../components/Text';
 import { layout, space } from '../../constants/theme';
 import { Contributions, useOpen } from '../../navigation/AreasContext';
 import { useCancelOrder, useMarkOrderReady, useOrder } from '../../redux/endpoints/selling';
+import { useProfile } from '../../redux/session';
 import { useFormat } from '../../utils/useFormat';
 import { carName } from './carName';
 import { DeliveryPhoto } from './DeliveryPhoto';
+import { LeftToStore } from './LeftToStore';
 import { Total } from './Total';
 
 const STEPS = [...OPEN_ORDER_STATUSES, 'delivered'];
@@ -85,6 +87,7 @@ export function OrderScreen({ route }) {
   const { t } = useTranslation();
   const { money } = useFormat();
   const open = useOpen();
+  const { store } = useProfile();
   const { id } = route.params;
   const query = useOrder({ id });
   const [markReady, cancelOrder] = [useMarkOrderReady(), useCancelOrder()];
@@ -93,7 +96,7 @@ export function OrderScreen({ route }) {
   const nextStep = {
     confirmed: <Button large icon="car-sport-outline" title={t('order.markReady')} onPress={() => markReady({ id })} />,
     ready: <Button large icon="key-outline" title={t('order.deliver')} onPress={() => open('Delivery', { id })} />,
-  };
+  }[data?.status];
   const askWhy = (close) => (
     <ReasonSheet
       title={t('order.cancel')}
@@ -108,7 +111,7 @@ export function OrderScreen({ route }) {
     <Screen
       title={data ? t('order.numbered', { number: data.number }) : t('screens.Order')}
       subtitle={data?.leadName}
-      footer={nextStep[data?.status]}
+      footer={nextStep && (store ? nextStep : <LeftToStore record={data} />)}
       scroll
     >
       <Loaded query={query}>

@@ -1,7 +1,7 @@
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { isQuotedCar, needsApproval, quoteTotal } from '../../../../domain/quote';
+import { isQuotedCar, isSameName, needsApproval, quoteTotal } from '../../../../domain/quote';
 import { MOST_ACCESSORIES, quoteSchema } from '../../../../domain/schemas/selling';
 import { Banner } from '../../components/Banner';
 import { Button, IconButton } from '../../components/Button';
@@ -10,9 +10,10 @@ import { ChipsField, PickerField } from '../../components/form/ChoiceFields';
 import { FormScreen, WhenLoaded } from '../../components/form/FormScreen';
 import { NumberField, TextField } from '../../components/form/TextFields';
 import { useSaveForm } from '../../components/form/useSaveForm';
+import { Text } from '../../components/Text';
 import { layout, space } from '../../constants/theme';
 import { useLead } from '../../redux/endpoints/leads';
-import { prices, useAddQuote, useChangeQuote, useQuote } from '../../redux/endpoints/selling';
+import { prices, useAddQuote, useAllVehicles, useChangeQuote, useQuote } from '../../redux/endpoints/selling';
 import { useProfile } from '../../redux/session';
 import { useFormat } from '../../utils/useFormat';
 
@@ -20,8 +21,21 @@ const asOption = (text) => ({ value: text, label: text });
 
 /** Starts at the model that the lead asked about, and at its trim if there is only one. */
 function carFor(model, priceList) {
-  const trims = priceList.filter((price) => price.model.toLowerCase() === model?.toLowerCase());
+  const trims = priceList.filter((price) => isSameName(price.model, model ?? ''));
   return { vehicleModel: trims[0]?.model ?? '', trim: trims.length === 1 ? trims[0].trim : '' };
+}
+
+/** An order needs a vehicle of the quoted trim, so the consultant learns now whether there is one. */
+function Stock({ price: { model, trim } }) {
+  const { t } = useTranslation();
+  const vehicles = useAllVehicles({ model, trim, status: 'in_stock' }).data;
+  if (!vehicles) return null;
+  const colours = [...new Set(vehicles.map(({ colour }) => colour))].join(', ');
+  return (
+    <Text variant="caption" tone={vehicles.length > 0 ? 'green' : 'orange'}>
+      {t('quote.inStock', { count: vehicles.length, colours })}
+    </Text>
+  );
 }
 
 function CarFields({ form, priceList, price }) {
@@ -48,6 +62,7 @@ function CarFields({ form, priceList, price }) {
       />
       {model !== '' && <ChipsField form={form} name="trim" label={t('vehicle.trim')} options={trims} />}
       <Fact label={t('quote.basePrice')} value={price && money(price.basePrice)} />
+      {price && <Stock price={price} />}
     </Card>
   );
 }
@@ -104,8 +119,8 @@ function QuoteForm({ lead, quote, priceList, onSaved }) {
     fees: counted(values.fees),
     discount: counted(values.discount),
   };
-  const threshold = store?.discountThreshold;
-  const willAsk = store && needsApproval(figures.discount, threshold, settings.currency);
+  const threshold = store.discountThreshold;
+  const willAsk = needsApproval(figures.discount, threshold, settings.currency);
 
   return (
     <FormScreen
@@ -123,7 +138,7 @@ function QuoteForm({ lead, quote, priceList, onSaved }) {
           form={form}
           name="discount"
           label={t('quote.discount')}
-          hint={store && t(willAsk ? 'quote.overThreshold' : 'quote.thresholdHint', { amount: money(threshold) })}
+          hint={t(willAsk ? 'quote.overThreshold' : 'quote.thresholdHint', { amount: money(threshold) })}
         />
       </Card>
     </FormScreen>
@@ -134,7 +149,7 @@ export function QuoteEntryScreen({ route, navigation }) {
   const { t } = useTranslation();
   const { leadId, id } = route.params;
   const [lead, quote, priceList] = [useLead({ id: leadId }), useQuote({ id }, { skip: !id }), prices.useList()];
-  const onSaved = (saved) => (id ? navigation.goBack() : navigation.replace('Quote', { id: saved.id }));
+  const onSaved = (saved) => (id ? navigation.popTo('Quote', { id }) : navigation.replace('Quote', { id: saved.id }));
   return (
     <WhenLoaded title={t('screens.Quote')} queries={[lead, priceList, ...(id ? [quote] : [])]}>
       {() => <QuoteForm lead={lead.data} quote={quote.data} priceList={priceList.items} onSaved={onSaved} />}

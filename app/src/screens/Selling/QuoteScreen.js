@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { isOfferable } from '../../../../domain/quote';
+import { isOfferable, LINK_DAYS } from '../../../../domain/quote';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -17,6 +17,7 @@ import { useProfile } from '../../redux/session';
 import { joinParts } from '../../utils/joinParts';
 import { useFormat } from '../../utils/useFormat';
 import { carName } from './carName';
+import { LeftToStore } from './LeftToStore';
 import { QuoteLines } from './QuoteLines';
 import { Total } from './Total';
 
@@ -78,33 +79,57 @@ export function QuoteScreen({ route }) {
                 text={t(`quote.notice.${quote.status}`, { reason: quote.rejectionReason })}
               />
             )}
-            {quote.isOrdered && <Banner text={t('quote.ordered')} />}
+            {quote.orderId && (
+              <Banner text={t('quote.ordered')}>
+                <Button
+                  kind="outline"
+                  title={t('quote.openOrder')}
+                  onPress={() => open('Order', { id: quote.orderId })}
+                />
+              </Banner>
+            )}
             <View ref={copy} collapsable={false}>
               <CustomerCopy quote={quote} name={name} />
             </View>
-            {isOfferable(quote) && (
-              <View style={layout.wrap}>
-                <ShareLinkButton
-                  kind="outline"
-                  grow
-                  subject={name}
-                  getUrl={async () => (await shareQuote({ id })).url}
-                />
-                <Button
-                  kind="outline"
-                  grow
-                  icon="image-outline"
-                  title={t('quote.shareImage')}
-                  onPress={() => shareImage(copy, name)}
-                />
-              </View>
+            {store && isOfferable(quote) && (
+              <>
+                <View style={layout.wrap}>
+                  <ShareLinkButton
+                    kind="outline"
+                    grow
+                    subject={name}
+                    getUrl={async () => (await shareQuote({ id })).url}
+                  />
+                  <Button
+                    kind="outline"
+                    grow
+                    icon="image-outline"
+                    title={t('quote.shareImage')}
+                    onPress={() => shareImage(copy, name)}
+                  />
+                </View>
+                <Text variant="caption" center>
+                  {t('quote.linkLasts', { count: LINK_DAYS })}
+                </Text>
+              </>
             )}
-            <Button
-              kind="outline"
-              icon="calculator-outline"
-              title={t('quote.calculate')}
-              onPress={() => open('Calculator', { price: quote.total })}
-            />
+            <View style={layout.wrap}>
+              {' '}
+              <Button
+                kind="outline"
+                grow
+                icon="calculator-outline"
+                title={t('quote.calculate')}
+                onPress={() => open('Calculator', { price: quote.total })}
+              />
+              <Button
+                kind="outline"
+                grow
+                title={t('selling.openLead')}
+                onPress={() => open('Lead', { id: quote.leadId })}
+              />
+            </View>
+            {!store && <LeftToStore record={quote} />}
           </>
         )}
       </Loaded>

@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { PagedList } from '../../components/PagedList';
 import { Empty } from '../../components/QueryStates';
 import { Screen } from '../../components/Screen';
+import { SearchBar } from '../../components/SearchBar';
 import { Tabs } from '../../components/Tabs';
 import { Text } from '../../components/Text';
 import { layout } from '../../constants/theme';
@@ -14,9 +15,10 @@ import { useProfile } from '../../redux/session';
 import { joinParts } from '../../utils/joinParts';
 import { useFormat } from '../../utils/useFormat';
 import { carName } from './carName';
+import { SALE_LOOKS } from './looks';
 import { StatusBadge } from './StatusBadge';
 
-function SaleRow({ of, record, figure, detail, onPress }) {
+function SaleCard({ of, record, figure, detail, onPress }) {
   const { role } = useProfile();
   const whose = { admin: record.storeName, manager: record.ownerName }[role];
   return (
@@ -30,68 +32,102 @@ function SaleRow({ of, record, figure, detail, onPress }) {
         </Text>
       </View>
       <View style={layout.row}>
-        <View style={layout.grow}>
-          <Text variant="caption">{joinParts(carName(record), record.colour)}</Text>
-          <Text variant="caption">{joinParts(detail, whose)}</Text>
-        </View>
+        <Text variant="caption" style={layout.grow}>
+          {joinParts(carName(record), record.colour)}
+        </Text>
         <StatusBadge of={of} status={record.status} />
       </View>
+      <Text variant="caption">{joinParts(detail, whose)}</Text>
     </Card>
   );
 }
 
-const ORDER_VIEWS = {
-  open: { open: true },
-  ready: { status: 'ready' },
-  delivered: { status: 'delivered' },
-  cancelled: { status: 'cancelled' },
-};
+/** `views` are the tabs, each with its filters. `figureOf` gives what stands out in a row, and `detailOf` its small print. */
+function SaleList({ of, title, views, useRecords, figureTitle, figureOf, detailOf }) {
+  const { t } = useTranslation();
+  const open = useOpen();
+  const navigation = useNavigation();
+  const { role, store } = useProfile();
+  const { view: asked, q } = useRoute().params ?? {};
+  const names = Object.keys(views);
+  const view = names.includes(asked) ? asked : names[0];
+  const { screen, icon } = SALE_LOOKS[of];
+
+  const columns = [
+    { title: t('selling.customer'), flex: 3, cell: (record) => [record.leadName, detailOf(record)] },
+    { title: t('vehicle.one'), flex: 3, cell: (record) => [carName(record), joinParts(record.colour, record.vin)] },
+    role !== 'consultant' && {
+      title: t('roles.consultant'),
+      flex: 2,
+      cell: (record) => [record.ownerName ?? t('selling.unassigned'), !store && record.storeName],
+    },
+    { title: t('common.status'), flex: 2, cell: ({ status }) => <StatusBadge of={of} status={status} /> },
+    { title: figureTitle, flex: 2, right: true, cell: figureOf },
+  ];
+  const empty = q ? (
+    <Empty icon="search-outline" title={t('selling.noMatch')} hint={t('selling.noMatchHint')} />
+  ) : (
+    <Empty icon={icon} title={t(`${of}.none`)} hint={t(store ? `${of}.noneHint` : 'selling.storesSell')} />
+  );
+  return (
+    <Screen title={title}>
+      <Tabs
+        options={names.map((value) => ({ value, label: t(`${of}.views.${value}`) }))}
+        value={view}
+        onChange={(value) => navigation.setParams({ view: value })}
+      />
+      <SearchBar
+        label={t(`${of}.search`)}
+        initialText={q}
+        onSearch={(text) => navigation.setParams({ q: text || undefined })}
+      />
+      <PagedList
+        query={useRecords({ ...views[view], q })}
+        empty={empty}
+        columns={columns}
+        pressOf={({ id }) =>
+          () =>
+            open(screen, { id })
+          }
+        row={(record, onPress) => (
+          <SaleCard of={of} record={record} figure={figureOf(record)} detail={detailOf(record)} onPress={onPress} />
+        )}
+      />
+    </Screen>
+  );
+}
+
+const ORDER_VIEWS = { open: { open: true }, ready: { status: 'ready' }, delivered: { status: 'delivered' }, all: {} };
+const DRIVE_VIEWS = { all: {}, booked: { status: 'booked' }, signed: { status: 'signed' } };
 
 export function OrdersScreen() {
   const { t } = useTranslation();
   const format = useFormat();
-  const open = useOpen();
-  const [view, setView] = useState('open');
-  const tabs = Object.keys(ORDER_VIEWS).map((value) => ({ value, label: t(`order.views.${value}`) }));
   return (
-    <Screen title={t('screens.Orders')}>
-      <Tabs options={tabs} value={view} onChange={setView} />
-      <PagedList
-        query={useOrders(ORDER_VIEWS[view])}
-        empty={<Empty icon="receipt-outline" title={t('order.none')} hint={t('order.noneHint')} />}
-        row={(order) => (
-          <SaleRow
-            of="order"
-            record={order}
-            figure={format.money(order.amountDue)}
-            detail={joinParts(t('order.numbered', { number: order.number }), format.date(order.createdAt))}
-            onPress={() => open('Order', { id: order.id })}
-          />
-        )}
-      />
-    </Screen>
+    <SaleList
+      of="order"
+      title={t('screens.Orders')}
+      views={ORDER_VIEWS}
+      useRecords={useOrders}
+      figureTitle={t('order.amountDue')}
+      figureOf={({ amountDue }) => format.money(amountDue)}
+      detailOf={({ number, createdAt }) => joinParts(t('order.numbered', { number }), format.date(createdAt))}
+    />
   );
 }
 
 export function TestDrivesScreen() {
   const { t } = useTranslation();
   const format = useFormat();
-  const open = useOpen();
   return (
-    <Screen title={t('screens.TestDrives')}>
-      <PagedList
-        query={useTestDrives()}
-        empty={<Empty icon="speedometer-outline" title={t('testDrive.none')} hint={t('testDrive.noneHint')} />}
-        row={(drive) => (
-          <SaleRow
-            of="testDrive"
-            record={drive}
-            figure={format.dateTime(drive.at)}
-            detail={t(`testDrive.kinds.${drive.kind}`)}
-            onPress={() => open('TestDrive', { id: drive.id })}
-          />
-        )}
-      />
-    </Screen>
+    <SaleList
+      of="testDrive"
+      title={t('screens.TestDrives')}
+      views={DRIVE_VIEWS}
+      useRecords={useTestDrives}
+      figureTitle={t('testDrive.time')}
+      figureOf={({ at }) => format.dateTime(at)}
+      detailOf={({ kind }) => t(`testDrive.kinds.${kind}`)}
+    />
   );
 }

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { signingSchema } from '../../../../domain/schemas/selling';
+import { driverSigningSchema, signingSchema } from '../../../../domain/schemas/selling';
 import { Card, Fact } from '../../components/Card';
 import { FormScreen, WhenLoaded } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextFields';
@@ -15,7 +15,7 @@ function SigningForm({ drive, terms, onSigned }) {
   const { t } = useTranslation();
   const signTestDrive = useSignTestDrive();
   const form = useSaveForm({
-    schema: signingSchema,
+    schema: drive.kind === 'drive' ? driverSigningSchema : signingSchema,
     defaults: { terms, licenceNo: null, signature: null },
     save: (values) => signTestDrive({ ...values, id: drive.id }).then(onSigned),
   });
@@ -55,7 +55,13 @@ export function SigningScreen({ route, navigation }) {
   const [drive, terms] = [useTestDrive({ id: route.params.id }), useTerms()];
   return (
     <WhenLoaded title={t('screens.Signing')} queries={[drive, terms]}>
-      {() => <SigningForm drive={drive.data} terms={terms.data.terms} onSigned={navigation.goBack} />}
+      {() => (
+        <SigningForm
+          drive={drive.data}
+          terms={terms.data.terms}
+          onSigned={({ id }) => navigation.popTo('TestDrive', { id })}
+        />
+      )}
     </WhenLoaded>
   );
 }

@@ -10,8 +10,10 @@ import { Text } from '../../components/Text';
 import { printHtml } from '../../lib/print';
 import { useOpen } from '../../navigation/AreasContext';
 import { useAgreementPage, useCancelTestDrive, useTestDrive } from '../../redux/endpoints/selling';
+import { useProfile } from '../../redux/session';
 import { useFormat } from '../../utils/useFormat';
 import { carName } from './carName';
+import { LeftToStore } from './LeftToStore';
 import { signatureStyles } from './SignatureField';
 import { StatusBadge } from './StatusBadge';
 import { SurveyAnswers, SurveyInvitation } from './Survey';
@@ -48,14 +50,19 @@ export function TestDriveScreen({ route }) {
   const { t } = useTranslation();
   const format = useFormat();
   const open = useOpen();
+  const { store } = useProfile();
   const { id } = route.params;
   const query = useTestDrive({ id });
   const cancelTestDrive = useCancelTestDrive();
   const { data } = query;
 
-  const sign = data?.status === 'booked' && (
-    <Button large icon="pencil-outline" title={t('testDrive.sign')} onPress={() => open('Signing', { id })} />
-  );
+  const sign =
+    data?.status === 'booked' &&
+    (store ? (
+      <Button large icon="pencil-outline" title={t('testDrive.sign')} onPress={() => open('Signing', { id })} />
+    ) : (
+      <LeftToStore record={data} />
+    ));
   const question = (close) => (
     <ConfirmSheet
       title={t('testDrive.cancel')}
@@ -76,9 +83,10 @@ export function TestDriveScreen({ route }) {
               <Text variant="figure">{carName(drive)}</Text>
               <Fact label={t('vehicle.colour')} value={drive.colour} />
               <Fact label={t('vehicle.vin')} value={drive.vin} />
+              <Fact label={t('roles.consultant')} value={drive.ownerName} />
               <Button kind="outline" title={t('selling.openLead')} onPress={() => open('Lead', { id: drive.leadId })} />
             </Card>
-            {drive.status === 'signed' && <SurveyInvitation drive={drive} />}
+            {drive.status === 'signed' && store && <SurveyInvitation drive={drive} />}
             {drive.satisfaction && <SurveyAnswers scores={drive.satisfaction} />}
             {drive.agreement && <Agreement drive={drive} />}
             {drive.status === 'booked' && <SheetButton kind="danger" title={t('testDrive.cancel')} sheet={question} />}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { isSameName } from '../../../../domain/quote';
 import { Banner } from '../../components/Banner';
 import { PickerField } from '../../components/form/ChoiceFields';
 import { Loaded } from '../../components/QueryStates';
@@ -8,8 +9,8 @@ import { carName } from './carName';
 
 const isFree = (vehicle) => vehicle.status === 'in_stock';
 
-/** Picks one of the unsold vehicles that match `filters`. A reserved one is listed last, and cannot be chosen. */
-export function VehicleField({ form, filters, noneText }) {
+/** Picks one of the unsold vehicles that match `filters`. Those of `wantedModel` come first, and a reserved one last. */
+export function VehicleField({ form, filters, wantedModel, noneText }) {
   const { t } = useTranslation();
   const query = useAllVehicles({ ...filters, unsold: true });
   const optionOf = (vehicle) => ({
@@ -18,6 +19,8 @@ export function VehicleField({ form, filters, noneText }) {
     detail: joinParts(vehicle.vin, !isFree(vehicle) && t(`vehicle.status.${vehicle.status}`)),
     disabled: !isFree(vehicle),
   });
+  const rankOf = (vehicle) => (isFree(vehicle) ? Number(!isSameName(vehicle.model, wantedModel ?? '')) : 2);
+  const inOrder = (a, b) => rankOf(a) - rankOf(b) || carName(a).localeCompare(carName(b));
   return (
     <Loaded query={query}>
       {(vehicles) => (
@@ -27,7 +30,7 @@ export function VehicleField({ form, filters, noneText }) {
             form={form}
             name="vehicleId"
             label={t('vehicle.one')}
-            options={[...vehicles].sort((a, b) => isFree(b) - isFree(a)).map(optionOf)}
+            options={[...vehicles].sort(inOrder).map(optionOf)}
           />
         </>
       )}

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { vehicleSchema, vin as vinSchema } from '../../../../domain/schemas/selling';
-import { decodeVin } from '../../../../domain/vin';
+import { isSameName } from '../../../../domain/quote';
+import { vehicleSchema } from '../../../../domain/schemas/selling';
 import { Banner } from '../../components/Banner';
 import { Chips } from '../../components/Chips';
 import { PickerField } from '../../components/form/ChoiceFields';
@@ -10,24 +10,24 @@ import { NumberField, TextField } from '../../components/form/TextFields';
 import { useSaveForm } from '../../components/form/useSaveForm';
 import { optionsOf } from '../../components/Picker';
 import { useStores } from '../../redux/endpoints/accounts';
-import { prices, useAddVehicle, useChangeVehicle, vinPrefixes } from '../../redux/endpoints/selling';
+import { prices, useAddVehicle, useChangeVehicle, useRemoveVehicle } from '../../redux/endpoints/selling';
 import { useProfile } from '../../redux/session';
+import { RemoveButton } from './RemoveButton';
+import { useDecodedVin } from './useDecodedVin';
 
 const BLANK = { vin: '', make: null, model: '', trim: '', colour: '', year: null };
 
 /** A newly typed VIN fills in what it tells. The fields stay editable, and a saved VIN overwrites nothing. */
 function VinField({ form, savedVin }) {
   const { t } = useTranslation();
-  const ownPrefixes = vinPrefixes.useList().items;
-  const vin = vinSchema.safeParse(form.watch('vin')).data;
-  const decoded = vin && decodeVin(vin, ownPrefixes, new Date().getFullYear());
+  const decoded = useDecodedVin(form.watch('vin'));
 
   const fillIn = useEffectEvent(() => {
-    if (!decoded || vin === savedVin) return;
+    if (!decoded || decoded.vin === savedVin) return;
     for (const field of ['make', 'model', 'year'])
       if (decoded[field]) form.setValue(field, decoded[field], { shouldValidate: true });
   });
-  useEffect(() => fillIn(), [vin, decoded?.make, decoded?.model]);
+  useEffect(() => fillIn(), [decoded?.vin, decoded?.make, decoded?.model]);
 
   return (
     <>
@@ -50,7 +50,7 @@ function VinField({ form, savedVin }) {
 function TrimField({ form }) {
   const { t } = useTranslation();
   const [model, trim] = form.watch(['model', 'trim']);
-  const listed = prices.useList().items.filter((price) => price.model.toLowerCase() === model.trim().toLowerCase());
+  const listed = prices.useList().items.filter((price) => isSameName(price.model, model));
   return (
     <>
       <TextField form={form} name="trim" label={t('vehicle.trim')} />
@@ -70,7 +70,7 @@ export function VehicleSheet({ vehicle, onClose }) {
   const { t } = useTranslation();
   const { store } = useProfile();
   const stores = useStores(undefined, { skip: Boolean(store) });
-  const [addVehicle, changeVehicle] = [useAddVehicle(), useChangeVehicle()];
+  const [addVehicle, changeVehicle, removeVehicle] = [useAddVehicle(), useChangeVehicle(), useRemoveVehicle()];
   const form = useSaveForm({
     schema: vehicleSchema,
     defaults: { ...BLANK, storeId: store?.id ?? null, ...vehicle },
@@ -86,6 +86,13 @@ export function VehicleSheet({ vehicle, onClose }) {
       <NumberField form={form} name="year" label={t('vehicle.year')} hint={t('vehicle.yearHint')} />
       {!store && (
         <PickerField form={form} name="storeId" label={t('vehicle.store')} options={optionsOf(stores.items)} />
+      )}
+      {vehicle.status === 'in_stock' && (
+        <RemoveButton
+          title={t('vehicle.removeTitle')}
+          message={t('vehicle.removeMessage')}
+          onRemove={() => removeVehicle({ id: vehicle.id }).then(onClose)}
+        />
       )}
     </EditSheet>
   );

@@ -1,4 +1,4 @@
-import { ADMINS, STAFF } from '../../../../domain/roles';
+import { ADMINS, STAFF, STORE_STAFF } from '../../../../domain/roles';
 import { DiscountDetails, OrderDetails } from './approvalDetails';
 import { KeepRatesOffline } from './KeepRatesOffline';
 import { LeadSales, SellingActions } from './LeadSales';
@@ -8,14 +8,14 @@ export default {
   load: () => import('./screens'),
   screens: {
     Orders: { path: 'orders', roles: STAFF, icon: 'receipt', tone: 'green' },
-    OrderEntry: { path: 'leads/:leadId/order', roles: STAFF },
+    OrderEntry: { path: 'leads/:leadId/order', roles: STORE_STAFF },
     Order: { path: 'orders/:id', roles: STAFF },
-    Delivery: { path: 'orders/:id/delivery', roles: STAFF },
+    Delivery: { path: 'orders/:id/delivery', roles: STORE_STAFF },
     TestDrives: { path: 'test-drives', roles: STAFF, icon: 'speedometer', tone: 'orange' },
-    Booking: { path: 'leads/:leadId/test-drive', roles: STAFF },
+    Booking: { path: 'leads/:leadId/test-drive', roles: STORE_STAFF },
     TestDrive: { path: 'test-drives/:id', roles: STAFF },
-    Signing: { path: 'test-drives/:id/sign', roles: STAFF },
-    QuoteEntry: { path: 'leads/:leadId/quote', roles: STAFF },
+    Signing: { path: 'test-drives/:id/sign', roles: STORE_STAFF },
+    QuoteEntry: { path: 'leads/:leadId/quote', roles: STORE_STAFF },
     Quote: { path: 'quotes/:id', roles: STAFF },
     Inventory: { path: 'inventory', roles: STAFF, icon: 'car-sport', tone: 'teal' },
     Calculator: { path: 'calculator', roles: STAFF, icon: 'calculator', tone: 'purple' },
