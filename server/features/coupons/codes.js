@@ -83,20 +83,26 @@ async function readCodes(bytes) {
     columns: { code: CODE_HEADINGS },
     maxRows: MOST_CODES_AT_ONCE,
   });
-  if (mapping.code !== undefined) return rows.map((row) => ({ row: row.number, ...valuesOf(row, mapping) }));
+  if (mapping.code !== undefined)
+    return rows.map((row) => ({ row: row.number, isRagged: row.isRagged, ...valuesOf(row, mapping) }));
 
-  const isBareList = headings.length === 1 && /\d/.test(headings[0]);
+  // With no heading, only a first cell that is plainly a code shows that it is no title.
+  const isBareList = headings.length === 1 && /\d/.test(headings[0]) && !/\p{Ll}{3}:? /u.test(headings[0]);
   if (!isBareList) throw invalid({ file: 'Head the column of codes "Code".' });
   return [{ row: 1, code: headings[0] }, ...rows.map(({ number, cells }) => ({ row: number, code: cells[0] }))];
 }
 
 // What a spreadsheet leaves of a long number whose last digits it has dropped.
 const ROUNDED = /^\d([.,]\d+)?E\+\d+$/i;
+// A code is money, so a note, some markup or two cells run together must not become one.
+const STRAY_TEXT = /[\p{Cc}<>]|[:,] /u;
 
-function problemWith(text, seenKeys) {
+function problemWith({ code: text, isRagged }, seenKeys) {
+  if (isRagged) return 'This row has more cells than the headings';
   const { data: code, error } = couponCode.safeParse(text);
   if (error) return error.issues[0].message;
   if (ROUNDED.test(code)) return 'The spreadsheet rounded this code. Format the column as text.';
+  if (STRAY_TEXT.test(code)) return 'This does not look like a code';
   if (seenKeys.has(codeKey(code))) return 'Repeats an earlier row';
   seenKeys.add(codeKey(code));
 }
@@ -108,7 +114,7 @@ export async function importCodes(db, campaignId, use, bytes) {
   const seenKeys = new Set();
   for (let start = 0; start < rows.length; start += BATCH_SIZE) {
     const batch = rows.slice(start, start + BATCH_SIZE);
-    for (const row of batch) row.problem = problemWith(row.code, seenKeys);
+    for (const row of batch) row.problem = problemWith(row, seenKeys);
     const usable = batch.filter(({ problem }) => !problem);
     const codes = usable.map(({ code }) => couponCode.parse(code));
     const added = codes.length > 0 && (await transact(db, (tx) => addCodes(tx, campaignId, use, codes)));
@@ -116,5 +122,6 @@ export async function importCodes(db, campaignId, use, bytes) {
     await yieldTurn();
   }
   const skipped = rows.filter(({ problem }) => problem);
-  return { added: rows.length - skipped.length, skipped: skipped.length, problems: skipped.slice(0, PROBLEMS_LISTED) };
+  const problems = skipped.slice(0, PROBLEMS_LISTED).map(({ row, code, problem }) => ({ row, code, problem }));
+  return { added: rows.length - skipped.length, skipped: skipped.length, problems };
 }

@@ -2,12 +2,12 @@ import assert from 'node:assert/strict';
 import { afterEach, describe, test } from 'node:test';
 import { codeKey, isWholeCode } from '../../../domain/coupons.js';
 import { clock } from '../../platform/clock.js';
+import { pick } from '../../platform/collections.js';
 import { findRow, insertRows } from '../../platform/database/rows.js';
 import { newId } from '../../platform/ids.js';
-import { pick } from '../../platform/collections.js';
 import { addCampaign, addCode, daysFromToday, redeem } from '../../testing/coupons.js';
 import { openProvider } from '../../testing/provider.js';
-import { addOrder, deliverOrder, uploadOf, newVin } from '../../testing/selling.js';
+import { addOrder, deliverOrder, newVin, uploadOf } from '../../testing/selling.js';
 import { worldForFile } from '../../testing/world.js';
 import { MOST_ORDERS_OFFERED } from './desk.js';
 import { FORGIVEN_AFTER_MS, GUESSES_AT_ONCE } from './guessing.js';
@@ -273,6 +273,14 @@ describe('campaigns', () => {
     assert.equal((await consultant.get('/coupons/007123')).code, '007-123');
     assert.equal((await importFile(campaign, 'BARE-1\nBARE-2\n')).body.added, 2);
     assert.match((await importFile(campaign, 'Name,Phone\nAda,1')).body.fields.file, /Code/);
+  });
+
+  test('an import makes no code of a title, a note or a shifted row', async () => {
+    const campaign = await addCampaign(world);
+    assert.match((await importFile(campaign, 'Spring 2027 batch\nTITLED-1\n')).body.fields.file, /Code/);
+    const rows = ['Name,Code', 'a,KEPT-1', 'Smith, Ann,SHIFTED-1', 'b,"TWO-1\nTWO-2"', ',Total: 3'];
+    const { body } = await importFile(campaign, rows.join('\n'));
+    assert.deepEqual([body.added, body.skipped], [1, 3]);
   });
 
   test('the QR sheet has only unused codes for print, and text stays text', async () => {
