@@ -56,6 +56,16 @@ test('a barcode is scanned too, and the desk asks which of several orders it is 
   await person.screenshot('coupon-scanner');
 });
 
+test("a search at the desk finds an order that is not listed, as none of an admin's are", async () => {
+  const order = await orderFor(await world.addStore(), 'Olive Oldest');
+  const person = await openAs(world.admin, { path: 'coupons?view=scan', permissions: [] });
+  await person.type('Coupon code', await addCode(world));
+  await person.type('Search name, number or VIN', order.number);
+  await person.tapText('Olive Oldest');
+  await person.tap('Redeem $500');
+  await person.sees('Coupon redeemed');
+});
+
 test('with the camera denied, a typed code redeems in three taps, and a refusal says why', async () => {
   const store = await world.addStore();
   const [order, code] = [await orderFor(store, 'Daniel Reed'), await addCode(world)];

@@ -14,6 +14,8 @@ export function useLookUpCoupon() {
   );
 }
 
+/** Only for a code that a look-up has found. */
+export const useOrdersForCoupon = recordQuery('/coupons/:code/offer');
 export const useRedeemCoupon = command('POST', '/coupons/:code/redeem');
 export const useAddCoupon = command('POST', '/coupons');
 export const useVoidCoupon = command('POST', '/coupons/:code/void');

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RowCard } from '../../components/Card';
@@ -12,15 +12,16 @@ import { useCampaigns } from '../../redux/endpoints/coupons';
 import { joinParts } from '../../utils/joinParts';
 import { useFormat } from '../../utils/useFormat';
 import { CampaignSheet, SingleCouponSheet } from './CampaignSheet';
-import { StateBadge, useTerms } from './Ticket';
+import { StateBadge, useCouponTerms } from './Ticket';
 
 export function Campaigns() {
   const { t } = useTranslation();
   const format = useFormat();
-  const terms = useTerms();
+  const terms = useCouponTerms();
   const open = useOpen();
-  const [kind, setKind] = useState('campaigns');
-  const single = kind === 'singles';
+  const navigation = useNavigation();
+  const single = useRoute().params?.kind === 'singles';
+  const kind = single ? 'singles' : 'campaigns';
   const openCampaign = ({ id }) => open('CouponCampaign', { id });
 
   const header = (
@@ -30,7 +31,7 @@ export function Campaigns() {
           label={t('coupons.view.campaigns')}
           options={['campaigns', 'singles'].map((value) => ({ value, label: t(`coupons.campaign.${value}`) }))}
           value={kind}
-          onChange={setKind}
+          onChange={(chosen) => navigation.setParams({ kind: chosen })}
         />
       </View>
       <SheetButton
@@ -42,6 +43,24 @@ export function Campaigns() {
       />
     </View>
   );
+  const countOf = (name) =>
+    !single && {
+      title: t(`coupons.count.${name}`),
+      flex: 2,
+      right: true,
+      cell: (campaign) => format.number(campaign[name]),
+    };
+  const columns = [
+    {
+      title: t(single ? 'coupons.code' : 'screens.CouponCampaign'),
+      flex: 5,
+      cell: (campaign) => [campaign.name, terms.limits(campaign)],
+    },
+    { title: t('coupons.field.dates'), flex: 5, cell: terms.dates },
+    { title: t('common.status'), flex: 3, cell: ({ state }) => <StateBadge state={state} /> },
+    { title: t('coupons.field.value'), flex: 2, right: true, cell: ({ value }) => format.money(value) },
+    ...['codeCount', 'issued', 'redeemed'].map(countOf),
+  ];
   return (
     <PagedList
       query={useCampaigns({ single })}
@@ -53,10 +72,10 @@ export function Campaigns() {
           hint={t(`coupons.campaign.noHint.${kind}`)}
         />
       }
-      row={(campaign) => (
+      columns={columns}
+      pressOf={(campaign) => () => openCampaign(campaign)}
+      row={(campaign, onPress) => (
         <RowCard
-          icon="ticket-outline"
-          tone="orange"
           title={campaign.name}
           details={[
             joinParts(
@@ -66,7 +85,7 @@ export function Campaigns() {
             terms.dates(campaign),
           ]}
           aside={<StateBadge state={campaign.state} />}
-          onPress={() => openCampaign(campaign)}
+          onPress={onPress}
         />
       )}
     />

@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
 import { Card, Fact, RowCard } from '../../components/Card';
 import { ExportButton } from '../../components/ExportButton';
 import { ReasonSheet } from '../../components/form/ReasonSheet';
-import { Input } from '../../components/Input';
 import { PagedList } from '../../components/PagedList';
 import { Empty, Loaded } from '../../components/QueryStates';
 import { Screen } from '../../components/Screen';
+import { SearchBar } from '../../components/SearchBar';
 import { Sheet } from '../../components/Sheet';
 import { SheetButton } from '../../components/SheetButton';
 import { Tiles } from '../../components/Tiles';
@@ -106,58 +105,62 @@ function Summary({ campaign }) {
   );
 }
 
-export function CouponCampaignScreen({ route }) {
+export function CouponCampaignScreen({ route, navigation }) {
   const { t } = useTranslation();
-  const query = useCampaign({ id: route.params.id });
-  const [q, setQ] = useState('');
-  const codes = useCodes({ campaignId: route.params.id, q });
+  const { id: campaignId, q } = route.params;
+  const query = useCampaign({ id: campaignId });
+  const codes = useCodes({ campaignId, q });
   const [openId, setOpenId] = useState(null);
-  const [isEditing, setEditing] = useState(false);
   const campaign = query.data;
   const opened = codes.items.find(({ id }) => id === openId);
 
-  const header = (
-    <>
-      <Loaded query={query}>{() => <Summary campaign={campaign} />}</Loaded>
-      {campaign?.codeCount > 1 && (
-        <Input
-          label={t('coupons.findCode')}
-          placeholder={t('coupons.findCode')}
-          icon="search-outline"
-          autoCapitalize="characters"
-          autoCorrect={false}
-          maxLength={100}
-          value={q}
-          onChangeText={setQ}
-        />
-      )}
-    </>
+  const purposeOf = ({ isIssued, use }) => t(isIssued ? 'coupons.codes.given' : `coupons.codes.use.${use}`);
+  const columns = [
+    { title: t('coupons.code'), cell: ({ code }) => code },
+    { title: t('coupons.codes.purpose'), cell: purposeOf },
+    { title: t('common.status'), cell: ({ state }) => <StateBadge state={state} /> },
+  ];
+  const edit = campaign && !campaign.voidedAt && (
+    <SheetButton
+      kind="outline"
+      title={t('common.edit')}
+      sheet={(close) => <CampaignSheet campaign={campaign} onClose={close} />}
+    />
   );
   return (
-    <Screen
-      title={campaign?.name ?? t('screens.CouponCampaign')}
-      actions={
-        campaign &&
-        !campaign.voidedAt && <Button kind="outline" title={t('common.edit')} onPress={() => setEditing(true)} />
-      }
-    >
+    <Screen title={campaign?.name ?? t('screens.CouponCampaign')} actions={edit}>
+      {campaign?.codeCount > 1 && (
+        <SearchBar
+          label={t('coupons.findCode')}
+          initialText={q}
+          onSearch={(text) => navigation.setParams({ q: text || undefined })}
+        />
+      )}
       <PagedList
         query={codes}
-        header={header}
+        header={!q && <Loaded query={query}>{() => <Summary campaign={campaign} />}</Loaded>}
         empty={
-          <Empty icon="qr-code-outline" title={t('coupons.codes.none')} hint={!q && t('coupons.codes.noneHint')} />
+          q ? (
+            <Empty icon="search-outline" title={t('coupons.codes.noMatch')} />
+          ) : (
+            <Empty icon="qr-code-outline" title={t('coupons.codes.none')} hint={t('coupons.codes.noneHint')} />
+          )
         }
-        row={(coupon) => (
+        columns={columns}
+        pressOf={({ id }) =>
+          () =>
+            setOpenId(id)
+          }
+        row={(coupon, onPress) => (
           <RowCard
             title={coupon.code}
-            details={[t(coupon.isIssued ? 'coupons.codes.given' : `coupons.codes.use.${coupon.use}`)]}
+            details={[purposeOf(coupon)]}
             aside={<StateBadge state={coupon.state} />}
-            onPress={() => setOpenId(coupon.id)}
+            onPress={onPress}
           />
         )}
       />
       {opened && <CodeSheet coupon={opened} onClose={() => setOpenId(null)} />}
-      {isEditing && <CampaignSheet campaign={campaign} onClose={() => setEditing(false)} />}
     </Screen>
   );
 }

@@ -26,7 +26,7 @@ export function CouponsScreen({ route, navigation }) {
       <Tabs
         options={views.map((name) => ({ value: name, label: t(`coupons.view.${name}`) }))}
         value={view}
-        onChange={(name) => navigation.setParams({ view: name })}
+        onChange={(name) => navigation.replaceParams({ view: name })}
       />
       <Shown />
     </Screen>

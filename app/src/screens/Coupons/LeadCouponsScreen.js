@@ -13,7 +13,7 @@ import { useIssueCoupon, useLeadCoupons, useTextCoupon } from '../../redux/endpo
 import { useLead } from '../../redux/endpoints/leads';
 import { useToast } from '../../redux/toast';
 import { useFormat } from '../../utils/useFormat';
-import { Ticket, useTerms } from './Ticket';
+import { Ticket, useCouponTerms } from './Ticket';
 
 function SendButtons({ lead, coupon }) {
   const { t } = useTranslation();
@@ -39,7 +39,7 @@ function SendButtons({ lead, coupon }) {
 export function LeadCouponsScreen({ route: { params } }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const terms = useTerms();
+  const terms = useCouponTerms();
   const issue = useIssueCoupon();
   const { id } = params;
   const lead = useLead({ id }).data;

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { RowCard } from '../../components/Card';
 import { ExportButton } from '../../components/ExportButton';
@@ -13,6 +13,9 @@ import { joinParts } from '../../utils/joinParts';
 import { useFormat } from '../../utils/useFormat';
 import { LINE_LOOKS } from './timelineEntries';
 
+const titleKeyOf = ({ kind, couponId }) => `coupons.line.${couponId ? kind : 'campaignVoided'}`;
+const campaignOf = ({ code, campaignName }) => campaignName !== code && campaignName;
+
 export function LedgerLine({ line, onPress }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -20,10 +23,10 @@ export function LedgerLine({ line, onPress }) {
   return (
     <RowCard
       {...LINE_LOOKS[kind]}
-      title={t(line.couponId ? `coupons.line.${kind}` : 'coupons.line.campaignVoided')}
+      title={t(titleKeyOf(line))}
       details={[
-        joinParts(line.code, line.campaignName !== line.code && line.campaignName),
-        joinParts(line.customerName, line.storeName),
+        joinParts(line.code, campaignOf(line)),
+        joinParts(line.customerName, line.orderNumber && `#${line.orderNumber}`, line.storeName),
         kind === 'delivered' && t('coupons.ledger.owes', { amount: format.money(owed) }),
         line.reason,
         joinParts(format.dateTime(line.at), line.actorName),
@@ -34,21 +37,57 @@ export function LedgerLine({ line, onPress }) {
   );
 }
 
+function useColumns() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const moneyOf = (field) => (line) => (line[field] === 0 ? null : format.money(line[field]));
+  return [
+    { title: t('coupons.ledger.entry'), flex: 4, cell: (line) => [t(titleKeyOf(line)), line.reason] },
+    {
+      title: t('coupons.coupon'),
+      flex: 4,
+      cell: (line) => [line.code ?? line.campaignName, line.code && campaignOf(line)],
+    },
+    {
+      title: t('selling.customer'),
+      flex: 4,
+      cell: ({ customerName, orderNumber, storeName }) => [
+        customerName,
+        joinParts(orderNumber && `#${orderNumber}`, storeName),
+      ],
+    },
+    { title: t('coupons.ledger.when'), flex: 3, cell: ({ at, actorName }) => [format.dateTime(at), actorName] },
+    { title: t('coupons.ledger.applied'), flex: 2, right: true, cell: moneyOf('amount') },
+    { title: t('coupons.ledger.owed'), flex: 2, right: true, cell: moneyOf('owed') },
+  ];
+}
+
 export function Ledger({ filters }) {
   const { t } = useTranslation();
   const open = useOpen();
-  const [q, setQ] = useState('');
+  const navigation = useNavigation();
+  const q = useRoute().params?.q;
   return (
     <>
-      <SearchBar label={t('coupons.findCode')} initialText={q} onSearch={setQ}>
+      <SearchBar
+        label={t('coupons.findCode')}
+        initialText={q}
+        onSearch={(text) => navigation.setParams({ q: text || undefined })}
+      >
         <ExportButton url="/coupon-ledger" name="coupon-ledger" params={{ ...filters, q }} />
       </SearchBar>
       <PagedList
         query={useLedger({ ...filters, q })}
-        row={(line) => (
-          <LedgerLine line={line} onPress={line.orderId ? () => open('Order', { id: line.orderId }) : undefined} />
-        )}
-        empty={<Empty icon="receipt-outline" title={t('coupons.ledger.none')} hint={t('coupons.ledger.noneHint')} />}
+        columns={useColumns()}
+        pressOf={({ orderId }) => (orderId ? () => open('Order', { id: orderId }) : undefined)}
+        row={(line, onPress) => <LedgerLine line={line} onPress={onPress} />}
+        empty={
+          q ? (
+            <Empty icon="search-outline" title={t('coupons.codes.noMatch')} />
+          ) : (
+            <Empty icon="receipt-outline" title={t('coupons.ledger.none')} hint={t('coupons.ledger.noneHint')} />
+          )
+        }
       />
     </>
   );
@@ -58,11 +97,12 @@ export function Ledger({ filters }) {
 export function CouponLedgerScreen({ route: { params = {} } }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { from, to } = params;
+  const { from, to, kind } = params;
+  const dates = from && to && t('coupons.dates', { from: format.day(from), to: format.day(to) });
   return (
     <Screen
       title={t('screens.CouponLedger')}
-      subtitle={from && to && t('coupons.dates', { from: format.day(from), to: format.day(to) })}
+      subtitle={joinParts(kind && t(`coupons.count.${kind}`, ''), dates) || undefined}
     >
       <Ledger filters={params} />
     </Screen>

@@ -3,18 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card, Fact } from '../../components/Card';
-import { OptionList } from '../../components/Picker';
 import { Text } from '../../components/Text';
 import { colors } from '../../constants/theme';
 import { useOpen } from '../../navigation/AreasContext';
 import { useRedeemCoupon } from '../../redux/endpoints/coupons';
-import { useProfile } from '../../redux/session';
 import { joinParts } from '../../utils/joinParts';
 import { useFormat } from '../../utils/useFormat';
+import { OrderChoice, orderLine } from './OrderChoice';
 import { Ticket } from './Ticket';
 import { Refused, Verdict } from './Verdict';
-
-const carOf = ({ number, model, trim }) => joinParts(`#${number}`, `${model} ${trim}`);
 
 function Amounts({ order }) {
   const { t } = useTranslation();
@@ -28,34 +25,16 @@ function Amounts({ order }) {
   );
 }
 
-function OrderChoice({ orders, onChoose }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const { store } = useProfile();
-  const options = orders.map((order) => ({
-    value: order,
-    label: order.customerName,
-    detail: joinParts(carOf(order), format.money(order.total), order.reason && t(`coupons.unfit.${order.reason}`)),
-    disabled: Boolean(order.reason),
-  }));
-  return (
-    <Card title={t('coupons.chooseOrder')}>
-      {orders.every(({ reason }) => reason) && (
-        <Text color={colors.muted}>{t(store ? 'coupons.noOrder' : 'coupons.openAnOrder')}</Text>
-      )}
-      {orders.length > 0 && <OptionList options={options} onChoose={onChoose} />}
-    </Card>
-  );
-}
-
 /** A coupon that was looked up: choose its order, see what is due, confirm. `onRedeemed(receipt)` hears of success. */
-export function Offer({ offer: { coupon, orders, refusal }, onRedeemed }) {
+export function Offer({ offer, onRedeemed }) {
+  const { coupon, orders, hasMoreOrders, refusal } = offer;
   const { t } = useTranslation();
   const format = useFormat();
   const open = useOpen();
   const redeem = useRedeemCoupon();
   const eligible = orders.filter(({ reason }) => !reason);
-  const [order, setOrder] = useState(eligible.length === 1 ? eligible[0] : null);
+  const isOnlyChoice = eligible.length === 1 && !hasMoreOrders;
+  const [order, setOrder] = useState(isOnlyChoice ? eligible[0] : null);
   const [{ receipt, failure = refusal }, setOutcome] = useState({});
   // The coupon may have been spent. Sending the same request again is how to find out, and cannot spend it twice.
   const isInDoubt = failure?.status === 0 || failure?.status >= 500;
@@ -76,13 +55,13 @@ export function Offer({ offer: { coupon, orders, refusal }, onRedeemed }) {
   const openOrder = (id) => (
     <Button kind="outline" title={t('coupons.openOrder')} onPress={() => open('Order', { id })} />
   );
-  const otherOrder = eligible.length > 1 && (
+  const otherOrder = order && !isOnlyChoice && (
     <Button kind="link" title={t('coupons.otherOrder')} onPress={chooseAgain} />
   );
 
   function step() {
     if (receipt) {
-      const details = [joinParts(order.customerName, carOf(order))];
+      const details = [joinParts(order.customerName, orderLine(order))];
       return (
         <Verdict icon="checkmark-circle" tone="green" title={t('coupons.line.redeemed')} details={details}>
           <Amounts order={{ ...order, ...receipt }} />
@@ -99,12 +78,12 @@ export function Offer({ offer: { coupon, orders, refusal }, onRedeemed }) {
         </Refused>
       );
     }
-    if (!order) return <OrderChoice orders={orders} onChoose={setOrder} />;
+    if (!order) return <OrderChoice offer={offer} onChoose={setOrder} />;
     return (
       <Card title={t('coupons.order')}>
         <View>
           <Text variant="heading">{order.customerName}</Text>
-          <Text color={colors.muted}>{carOf(order)}</Text>
+          <Text color={colors.muted}>{orderLine(order)}</Text>
         </View>
         <Amounts order={order} />
         {order.amount < coupon.value && <Text tone="orange">{t('coupons.restIsLost')}</Text>}

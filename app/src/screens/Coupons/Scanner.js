@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { Camera, CameraView } from 'expo-camera';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Linking, Platform, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, AppState, Linking, Platform, StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button, IconButton } from '../../components/Button';
 import { Text } from '../../components/Text';
@@ -61,6 +61,15 @@ export function Scanner({ onScan }) {
   useEffect(() => {
     if (camera === 'starting' && isInView) startCamera().then(setCamera, () => setCamera('failed'));
   }, [camera, isInView]);
+
+  // The user may come back from Settings having allowed it. Asking again would itself pause an Android app, so this only looks.
+  useEffect(() => {
+    if (!['denied', 'blocked'].includes(camera) || !IS_PHONE) return;
+    const listener = AppState.addEventListener('change', async (state) => {
+      if (state === 'active' && (await Camera.getCameraPermissionsAsync()).granted) setCamera('starting');
+    });
+    return () => listener.remove();
+  }, [camera]);
 
   if (['starting', 'ready'].includes(camera)) {
     return <Viewfinder isReady={camera === 'ready' && isInView} onScan={onScan} onFail={() => setCamera('failed')} />;

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { dayOf, shiftDay } from '../../../../domain/calendar';
@@ -30,14 +30,16 @@ function usePeriods(today) {
   const { t, i18n } = useTranslation();
   const monthsAgo = (count) => shiftMonth(today.slice(0, 7), -count);
   const spans = SPANS_IN_MONTHS.map((count) => ({
+    value: `last-${count}`,
     label: t('coupons.settlement.lastMonths', { count }),
     days: daysOfMonths(monthsAgo(count - 1), monthsAgo(0)),
   }));
   const months = Array.from({ length: SINGLE_MONTHS }, (_, count) => monthsAgo(count)).map((month) => ({
+    value: month,
     label: nameOfMonth(month, i18n.language),
     days: daysOfMonths(month, month),
   }));
-  return [...spans, ...months].map((period, value) => ({ ...period, value }));
+  return [...spans, ...months];
 }
 
 function NetworkFilters({ chosen, onChange }) {
@@ -52,7 +54,7 @@ function NetworkFilters({ chosen, onChange }) {
             noneLabel={t(`coupons.settlement.any.${name}`)}
             options={optionsOf(records)}
             value={chosen[name]}
-            onChange={(id) => onChange({ ...chosen, [name]: id ?? undefined })}
+            onChange={(id) => onChange({ [name]: id ?? undefined })}
           />
         </View>
       ))}
@@ -76,6 +78,29 @@ function SettlementRow({ row, onPress }) {
       </View>
     </Card>
   );
+}
+
+function useColumns() {
+  const { t, i18n } = useTranslation();
+  const format = useFormat();
+  const figure = (title, name, write, flex) => ({
+    title: t(title),
+    flex,
+    right: true,
+    cell: (row) => write(row[name]),
+  });
+  return [
+    {
+      title: t('coupons.settlement.storeId'),
+      flex: 5,
+      cell: (row) => [row.storeName ?? t('coupons.settlement.noStore'), nameOfMonth(row.month, i18n.language)],
+    },
+    { title: t('coupons.settlement.campaignId'), flex: 4, cell: (row) => row.campaignName },
+    ...['issued', 'redeemed', 'undone', 'delivered'].map((name) =>
+      figure(`coupons.count.${name}`, name, format.number, 2.4),
+    ),
+    ...['applied', 'owed'].map((name) => figure(`coupons.ledger.${name}`, name, format.money, 3)),
+  ];
 }
 
 function Totals({ totals, series, filters, openLines }) {
@@ -115,19 +140,29 @@ export function Settlement() {
   const { role } = useProfile();
   const today = dayOf(new Date(), useFormat().timeZone);
   const periods = usePeriods(today);
-  const [period, setPeriod] = useState(0);
-  const [chosen, setChosen] = useState({});
-  const filters = { ...chosen, ...periods[period].days };
+  const navigation = useNavigation();
+  const { period: asked, storeId, campaignId } = useRoute().params ?? {};
+  const period = periods.find(({ value }) => value === asked) ?? periods[0];
+  const filters = { storeId, campaignId, ...period.days };
   const query = useSettlement(filters);
   const openLines = (narrower) => open('CouponLedger', { ...filters, ...narrower });
-  const linesOf = ({ month, storeId, campaignId }) => ({ ...daysOfMonths(month, month), storeId, campaignId });
+  const linesOf = (row) => ({
+    ...daysOfMonths(row.month, row.month),
+    storeId: row.storeId,
+    campaignId: row.campaignId,
+  });
   // Days to come are left off the chart. A store to the east may be in tomorrow already.
-  const soFar = (series) => series.filter(({ day }) => day <= shiftDay(today, 1));
+  const soFar = (series) => series.filter(({ day, owed }) => day <= today || (owed > 0 && day === shiftDay(today, 1)));
 
   const header = (
     <>
-      <Picker label={t('coupons.settlement.period')} options={periods} value={period} onChange={setPeriod} />
-      {role === 'admin' && <NetworkFilters chosen={chosen} onChange={setChosen} />}
+      <Picker
+        label={t('coupons.settlement.period')}
+        options={periods}
+        value={period.value}
+        onChange={(value) => navigation.setParams({ period: value })}
+      />
+      {role === 'admin' && <NetworkFilters chosen={filters} onChange={(chosen) => navigation.setParams(chosen)} />}
       {query.data && (
         <Totals totals={query.data.totals} series={soFar(query.data.series)} filters={filters} openLines={openLines} />
       )}
@@ -137,8 +172,10 @@ export function Settlement() {
     <PagedList
       query={{ ...query, items: query.data?.rows ?? [] }}
       header={header}
-      keyOf={({ month, storeId, campaignId }) => [month, storeId, campaignId].join()}
-      row={(row) => <SettlementRow row={row} onPress={row.storeId ? () => openLines(linesOf(row)) : undefined} />}
+      keyOf={(row) => [row.month, row.storeId, row.campaignId].join()}
+      columns={useColumns()}
+      pressOf={(row) => (row.storeId ? () => openLines(linesOf(row)) : undefined)}
+      row={(row, onPress) => <SettlementRow row={row} onPress={onPress} />}
       empty={<Empty icon="cash-outline" title={t('coupons.settlement.none')} hint={t('coupons.settlement.noneHint')} />}
     />
   );

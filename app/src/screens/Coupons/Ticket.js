@@ -16,7 +16,7 @@ export function StateBadge({ state }) {
 }
 
 /** Gives `{ dates(terms), limits(terms) }`, which put a coupon's or a campaign's terms into words. */
-export function useTerms() {
+export function useCouponTerms() {
   const { t } = useTranslation();
   const format = useFormat();
   return {
@@ -36,7 +36,7 @@ export function useTerms() {
 export function Ticket({ coupon }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const terms = useTerms();
+  const terms = useCouponTerms();
   const limits = terms.limits(coupon);
   return (
     <View style={[styles.ticket, !isLive(coupon.state) && styles.spent]} testID="ticket">

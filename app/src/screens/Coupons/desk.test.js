@@ -1,12 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
+import { AppState } from 'react-native';
 import { randomId } from '../../lib/randomId';
 import { addUser, adminToken, ask, openApp } from '../../testing/world';
 
 jest.mock('expo-camera', () => {
   const { View } = require('react-native');
   return {
-    Camera: { requestCameraPermissionsAsync: jest.fn() },
+    Camera: { requestCameraPermissionsAsync: jest.fn(), getCameraPermissionsAsync: async () => ({ granted: true }) },
     CameraView: (props) => <View testID="camera" {...props} />,
   };
 });
@@ -34,4 +35,13 @@ test("with the camera blocked, the desk offers the phone's settings and takes a 
   fireEvent.changeText(screen.getByLabelText('Coupon code'), code);
   fireEvent.press(screen.getByText('Look up'));
   expect(await screen.findByText('Coupon expired')).toBeTruthy();
+});
+
+test('the camera starts when the user comes back from allowing it in Settings', async () => {
+  await openDesk({ granted: false, canAskAgain: false });
+  await screen.findByText('Open settings');
+  Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  const [, onChange] = AppState.addEventListener.mock.lastCall;
+  await act(() => onChange('active'));
+  expect(await screen.findByTestId('camera')).toBeTruthy();
 });
