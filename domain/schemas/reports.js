@@ -13,12 +13,10 @@ export const reportQuery = dayRange.safeExtend({
   measure: text(40).optional(),
 });
 
-export const EXPORT_FORMATS = ['csv', 'xlsx'];
-
 export const reportRowsQuery = reportQuery.safeExtend({
   ...pageQuery.shape,
   kind: text(200).optional(),
-  format: oneOf(EXPORT_FORMATS).optional(),
+  format: oneOf(['csv', 'xlsx']).optional(),
 });
 
 /** The name of an exported file, without its extension. */

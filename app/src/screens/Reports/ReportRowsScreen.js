@@ -1,24 +1,20 @@
 import { useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { EXPORT_FORMATS, exportName } from '../../../../domain/schemas/reports';
-import { Button } from '../../components/Button';
-import { Card, RowCard } from '../../components/Card';
+import { View } from 'react-native';
+import { exportName } from '../../../../domain/schemas/reports';
+import { RowCard } from '../../components/Card';
+import { ExportButton } from '../../components/ExportButton';
 import { PagedList } from '../../components/PagedList';
 import { Empty } from '../../components/QueryStates';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { layout, radius, space } from '../../constants/theme';
+import { layout } from '../../constants/theme';
 import { useOpen } from '../../navigation/AreasContext';
 import { useReport, useReportRows } from '../../redux/endpoints/reports';
 import { joinParts } from '../../utils/joinParts';
 import { useFormat } from '../../utils/useFormat';
-import { useIsWide } from '../../utils/useIsWide';
-import { useDownload } from '../../utils/useTransfers';
 import { useFilters } from './useFilters';
 import { useWording } from './useWording';
-
-const HEADINGS = ['column.customer', 'column.detail', 'level.store', 'level.owner', 'column.time'];
 
 /** The screen and id of the record that a row stands for. */
 function recordOf({ orderId, testDriveId, leadId }) {
@@ -27,43 +23,33 @@ function recordOf({ orderId, testDriveId, leadId }) {
   return leadId && ['Lead', { id: leadId }];
 }
 
-const Cells = ({ cells, variant }) =>
-  cells.map((cell, index) => (
-    <Text key={index} variant={variant ?? (index === 0 ? 'strong' : 'body')} lines={2} style={layout.grow}>
-      {cell}
-    </Text>
-  ));
-
-function Row({ row, report: { groupedBy, measure, measures, timeZone } }) {
+/** The ways to write each part of one of the report's rows. */
+function useCells(report) {
   const { t, i18n } = useTranslation();
-  const open = useOpen();
   const wording = useWording();
-  const isWide = useIsWide();
-  const { unit } = measures[measure];
-
-  const record = recordOf(row);
-  const onPress = record ? () => open(...record) : undefined;
-  const customer = row.name ?? t('reports.withheld');
-  const kind = groupedBy && groupedBy !== unit && wording.kind(groupedBy, row.kind, row.kindName);
-  const detail = joinParts(kind, wording.amount(row.amount, unit));
-  const store = row.storeName ?? t('reports.nobody.store');
-  const time = new Date(row.at).toLocaleString(i18n.language, { dateStyle: 'medium', timeStyle: 'short', timeZone });
-
-  return isWide ? (
-    <Card style={[layout.row, styles.tableRow]} onPress={onPress}>
-      <Cells cells={[customer, detail, store, row.ownerName, time]} />
-    </Card>
-  ) : (
-    <RowCard title={customer} details={[joinParts(detail, time), joinParts(store, row.ownerName)]} onPress={onPress} />
-  );
+  return {
+    customer: (row) => row.name ?? t('reports.withheld'),
+    detail(row) {
+      const { groupedBy, measure, measures } = report;
+      const { unit } = measures[measure];
+      const kind = groupedBy && groupedBy !== unit && wording.kind(groupedBy, row.kind, row.kindName);
+      return joinParts(kind, wording.amount(row.amount, unit));
+    },
+    store: (row) => row.storeName ?? t('reports.nobody.store'),
+    time: ({ at }) =>
+      new Date(at).toLocaleString(i18n.language, {
+        dateStyle: 'medium',
+        timeStyle: 'short',
+        timeZone: report.timeZone,
+      }),
+  };
 }
 
 export function ReportRowsScreen() {
   const { t } = useTranslation();
   const format = useFormat();
   const wording = useWording();
-  const download = useDownload();
-  const isWide = useIsWide();
+  const open = useOpen();
   const { name, measure, kind } = useRoute().params;
   const filters = useFilters();
   const query = { ...filters.query, measure };
@@ -73,60 +59,54 @@ export function ReportRowsScreen() {
   const report = figures.data;
   const group = report?.kinds.find((other) => other.kind === kind);
   const count = kind ? (group?.count ?? 0) : report?.total;
-  const exportAs = (extension) =>
-    download(`/reports/${encodeURIComponent(name)}/rows`, {
-      name: `${exportName(name, query)}.${extension}`,
-      params: { ...query, kind, format: extension },
-    });
+  const { customer, detail, store, time } = useCells(report);
+  const columns = [
+    { title: t('reports.column.customer'), cell: customer },
+    { title: t('reports.column.detail'), cell: (row) => [detail(row), row.remark] },
+    { title: t('reports.level.store'), cell: store },
+    { title: t('reports.level.owner'), cell: (row) => row.ownerName },
+    { title: t('reports.column.time'), cell: time },
+  ];
 
-  const footer = count > 0 && (
-    <View style={layout.wrap}>
-      {EXPORT_FORMATS.map((extension) => (
-        <Button
-          key={extension}
-          kind="outline"
-          grow
-          icon="download-outline"
-          title={t(`reports.export.${extension}`)}
-          onPress={() => exportAs(extension)}
-        />
-      ))}
-    </View>
+  const exportRows = (
+    <ExportButton
+      url={`/reports/${encodeURIComponent(name)}/rows`}
+      name={exportName(name, query)}
+      params={{ ...query, kind }}
+    />
   );
   const header = count > 0 && (
-    <>
-      <Text variant="strong">
+    <View style={layout.row}>
+      <Text variant="strong" style={layout.grow}>
         {joinParts(
           t('reports.rows', { count, number: format.number(count) }),
           group && wording.kind(report.groupedBy, kind, group.name),
         )}
       </Text>
-      {isWide && (
-        <View style={[layout.row, styles.headings]}>
-          <Cells variant="overline" cells={HEADINGS.map((key) => t(`reports.${key}`))} />
-        </View>
-      )}
-    </>
+      {exportRows}
+    </View>
   );
 
   return (
     <Screen
       title={t(report ? `reports.measure.${report.measure}.name` : 'screens.ReportRows')}
       subtitle={filters.summary}
-      footer={footer}
     >
       <PagedList
         // Rows are worded by the report, so the list shows its loading and failure first.
         query={report ? rows : { ...figures, items: [], onRowsInView: rows.onRowsInView }}
         header={header}
-        row={(row) => <Row row={row} report={report} />}
+        columns={columns}
+        pressOf={(row) => (recordOf(row) ? () => open(...recordOf(row)) : undefined)}
+        row={(row, onPress) => (
+          <RowCard
+            title={customer(row)}
+            details={[joinParts(detail(row), time(row)), joinParts(store(row), row.ownerName)]}
+            onPress={onPress}
+          />
+        )}
         empty={<Empty icon="stats-chart-outline" title={t('reports.nothing')} hint={t('reports.nothingHint')} />}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  headings: { paddingHorizontal: space.lg },
-  tableRow: { paddingVertical: space.sm, marginBottom: -space.sm, borderRadius: radius.control },
-});

@@ -20,13 +20,15 @@ function Funnel({ overview: { reports, measures }, onOpen }) {
   const { t } = useTranslation();
   const [first] = reports.funnel;
   const received = measures[first].count;
+  // Steps also count leads from before the period, so in a short one they can outnumber those received.
+  const hasShares = received > 0 && reports.funnel.every((measure) => measures[measure].count <= received);
   const bars = reports.funnel.map((measure) => {
     const { count } = measures[measure];
     const label = t(`reports.measure.${measure}.name`);
     const percent = Math.round((100 * count) / received);
     return {
       key: measure,
-      label: measure !== first && received > 0 ? t('reports.shareOfReceived', { label, percent }) : label,
+      label: measure !== first && hasShares ? t('reports.shareOfReceived', { label, percent }) : label,
       count,
       tone: measure === reports.funnel.at(-1) ? 'green' : 'blue',
       onPress: () => onOpen(measure),
@@ -37,7 +39,7 @@ function Funnel({ overview: { reports, measures }, onOpen }) {
       <View>
         <Bars bars={bars} />
       </View>
-      <Text variant="caption">{t('reports.funnelCounts')}</Text>
+      <Text variant="caption">{t(hasShares ? 'reports.funnelShares' : 'reports.funnelCounts')}</Text>
     </Card>
   );
 }
