@@ -9,7 +9,7 @@ export const useRemoveCover = command('DELETE', '/content-items/:id/file');
 export const useShareContentItem = command('POST', '/content-items/:id/share');
 export const contentUploadAddress = (id) => (id ? `/content-items/${id}/file` : '/content-items');
 
-export const useCard = recordQuery('/card');
+export const useCard = recordQuery('/card', { offline: true });
 export const useChangeCard = command('PATCH', '/card');
 export const useShareCard = command('POST', '/card/share');
 export const CARD_PHOTO_ADDRESS = '/card/photo';

@@ -4,17 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 import { CONTENT_KINDS, contentSchema, FILE_TYPES, MAX_FILE_MB } from '../../../../domain/schemas/library';
-import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ChipsField } from '../../components/form/ChoiceFields';
-import { LeaveGuard } from '../../components/form/DiscardQuestion';
 import { Field } from '../../components/form/Field';
+import { FormScreen, WhenLoaded } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextFields';
 import { useSaveForm } from '../../components/form/useSaveForm';
 import { PickerBox } from '../../components/Picker';
 import { ProgressBar } from '../../components/ProgressBar';
-import { Loaded } from '../../components/QueryStates';
-import { Screen } from '../../components/Screen';
 import { layout } from '../../constants/theme';
 import { pickFile } from '../../lib/pickFile';
 import {
@@ -107,15 +104,14 @@ function Editor({ item }) {
   });
   const kind = form.watch('kind');
 
-  const footer = (
-    <>
-      <ErrorBanner error={form.failure} />
-      {progress !== null && <ProgressBar label={t('library.uploading')} value={progress} />}
-      <Button large title={t('common.save')} onPress={form.submit} />
-    </>
-  );
+  const uploading = progress !== null && <ProgressBar label={t('library.uploading')} value={progress} />;
   return (
-    <Screen title={t(item.id ? 'screens.LibraryEdit' : 'library.add')} footer={footer} scroll>
+    <FormScreen
+      form={form}
+      title={t(item.id ? 'screens.LibraryEdit' : 'library.add')}
+      saveTitle={t('common.save')}
+      summary={uploading}
+    >
       {!item.id && (
         <ChipsField
           form={form}
@@ -128,8 +124,7 @@ function Editor({ item }) {
       <TextField form={form} name="summary" label={t('library.summary')} hint={t('library.summaryHint')} />
       {kind === 'article' && <ArticleField form={form} name="body" label={t('library.body')} />}
       <FileField form={form} kind={kind} />
-      <LeaveGuard form={form} />
-    </Screen>
+    </FormScreen>
   );
 }
 
@@ -138,10 +133,9 @@ export function LibraryEditScreen() {
   const { id, kind } = useRoute().params ?? {};
   const query = useContentItem({ id }, { skip: !id });
   if (!id) return <Editor item={{ kind: CONTENT_KINDS.includes(kind) ? kind : 'article' }} />;
-  if (query.data) return <Editor item={query.data} />;
   return (
-    <Screen title={t('screens.LibraryEdit')} scroll>
-      <Loaded query={query}>{() => null}</Loaded>
-    </Screen>
+    <WhenLoaded title={t('screens.LibraryEdit')} queries={[query]}>
+      {() => <Editor item={query.data} />}
+    </WhenLoaded>
   );
 }
