@@ -5,7 +5,7 @@ export const MOST_CODES_AT_ONCE = 100_000;
 export const LONGEST_CODE = 64;
 
 /** Codes for `print` leave by export or QR sheet, and codes for `staff` are given one at a time, so none goes out twice. */
-export const CODE_USES = ['print', 'staff'];
+const CODE_USES = ['print', 'staff'];
 
 export const couponCode = requiredText(LONGEST_CODE).regex(/^$|[\p{L}\p{N}]/u, 'Use letters or digits');
 

@@ -31,7 +31,7 @@ export async function addCampaign(tx, terms) {
   return insertRow(tx, 'couponCampaigns', campaign);
 }
 
-export const lockCampaign = async (tx, id) => found(await lockRow(tx, 'couponCampaigns', id), 'campaign');
+const lockCampaign = async (tx, id) => found(await lockRow(tx, 'couponCampaigns', id), 'campaign');
 
 export function refuseIfVoided(campaign) {
   if (campaign.voidedAt) throw conflict('campaign_voided', 'This campaign was voided');

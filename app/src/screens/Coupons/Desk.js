@@ -8,6 +8,7 @@ import { Input } from '../../components/Input';
 import { Text } from '../../components/Text';
 import { layout } from '../../constants/theme';
 import { useLookUpCoupon } from '../../redux/endpoints/coupons';
+import { useIsWide } from '../../utils/useIsWide';
 import { Offer } from './Offer';
 import { Scanner } from './Scanner';
 import { Refused } from './Verdict';
@@ -16,6 +17,7 @@ import { Refused } from './Verdict';
 export function Desk({ orderId, initialCode = '', onRedeemed }) {
   const { t } = useTranslation();
   const lookUp = useLookUpCoupon();
+  const isWide = useIsWide();
   const [text, setText] = useState(initialCode);
   const [{ isBusy, offer, failure }, setState] = useState({ isBusy: Boolean(initialCode) });
   // The camera reports a code many times, and may do so once more after it has closed.
@@ -53,7 +55,12 @@ export function Desk({ orderId, initialCode = '', onRedeemed }) {
   }
 
   return (
-    <ScrollView contentContainerStyle={[layout.content, styles.desk]} keyboardShouldPersistTaps="handled" tabIndex={0}>
+    <ScrollView
+      contentContainerStyle={[layout.content, styles.desk]}
+      keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets
+      tabIndex={0}
+    >
       {offer ? (
         <Offer offer={offer} onRedeemed={onRedeemed} />
       ) : (
@@ -64,6 +71,8 @@ export function Desk({ orderId, initialCode = '', onRedeemed }) {
               <Input
                 label={t('coupons.code')}
                 placeholder={t('coupons.typeCode')}
+                // At a desk, a handheld scanner types into the box that has the focus.
+                autoFocus={isWide}
                 autoCapitalize="characters"
                 autoComplete="off"
                 autoCorrect={false}

@@ -48,7 +48,7 @@ export function InventoryScreen({ route, navigation }) {
     { title: t('vehicle.colour'), flex: 2, cell: ({ colour }) => colour },
     { title: t('vehicle.vin'), flex: 4, cell: ({ vin, storeName }) => [vin, !store && storeName] },
     { title: t('common.status'), flex: 2, cell: badgeOf },
-    { title: t('quote.basePrice'), flex: 2, right: true, cell: priceOf },
+    { title: t('quote.basePrice'), flex: 2.5, right: true, cell: priceOf },
   ];
   const tabs = [
     { value: '', label: t('selling.all') },

@@ -47,10 +47,14 @@ function SaleLine({ of, record, title, detail }) {
     <Touchable style={layout.row} onPress={() => open(screen, { id: record.id })}>
       <TintedIcon name={icon} tone={tone} size={34} />
       <View style={layout.grow}>
-        <Text variant="strong">{title}</Text>
+        <View style={layout.row}>
+          <Text variant="strong" style={layout.grow}>
+            {title}
+          </Text>
+          <StatusBadge of={of} status={record.isOrdered ? 'ordered' : record.status} />
+        </View>
         <Text variant="caption">{joinParts(carName(record), detail)}</Text>
       </View>
-      <StatusBadge of={of} status={record.isOrdered ? 'ordered' : record.status} />
     </Touchable>
   );
 }

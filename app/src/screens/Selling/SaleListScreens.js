@@ -32,7 +32,7 @@ function SaleCard({ of, record, figure, detail, onPress }) {
         </Text>
       </View>
       <View style={layout.row}>
-        <Text variant="caption" style={layout.grow}>
+        <Text variant="caption" lines={2} style={layout.grow}>
           {joinParts(carName(record), record.colour)}
         </Text>
         <StatusBadge of={of} status={record.status} />
@@ -61,8 +61,8 @@ function SaleList({ of, title, views, useRecords, figureTitle, figureOf, detailO
       flex: 2,
       cell: (record) => [record.ownerName ?? t('selling.unassigned'), !store && record.storeName],
     },
-    { title: t('common.status'), flex: 2, cell: ({ status }) => <StatusBadge of={of} status={status} /> },
-    { title: figureTitle, flex: 2, right: true, cell: figureOf },
+    { title: t('common.status'), flex: 2.5, cell: ({ status }) => <StatusBadge of={of} status={status} /> },
+    { title: figureTitle, flex: 2.5, right: true, cell: figureOf },
   ];
   const empty = q ? (
     <Empty icon="search-outline" title={t('selling.noMatch')} hint={t('selling.noMatchHint')} />
