@@ -132,7 +132,12 @@ export function OrderScreen({ route }) {
               {order.couponAmount > 0 && (
                 <Fact label={t('order.coupon')} value={money(-order.couponAmount)} tone="green" />
               )}
-              {order.status !== 'cancelled' && <Total label={t('order.amountDue')} value={money(order.amountDue)} />}
+              {order.status !== 'cancelled' && (
+                <Total
+                  label={t(order.status === 'delivered' ? 'order.finalPrice' : 'order.amountDue')}
+                  value={money(order.amountDue)}
+                />
+              )}
             </Card>
             <Contributions to="orderPanels" order={order} />
             {order.status === 'delivered' && <Handover order={order} />}

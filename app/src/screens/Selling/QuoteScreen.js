@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { dayOf } from '../../../../domain/calendar';
 import { isOfferable, LINK_DAYS } from '../../../../domain/quote';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -30,12 +31,14 @@ const NOTICES = {
 /** This card becomes the shared image, so it holds only what the customer should see. */
 function CustomerCopy({ quote, name }) {
   const { t } = useTranslation();
-  const { money, date } = useFormat();
+  const { money, day, timeZone } = useFormat();
   return (
     <Card title={joinParts(quote.storeName, name)} style={styles.flat}>
       <View>
         <Text variant="figure">{carName(quote)}</Text>
-        <Text variant="caption">{joinParts(t('quote.for', { name: quote.leadName }), date(quote.updatedAt))}</Text>
+        <Text variant="caption">
+          {joinParts(t('quote.for', { name: quote.leadName }), day(dayOf(new Date(quote.updatedAt), timeZone)))}
+        </Text>
       </View>
       <QuoteLines quote={quote} />
       <Total label={t('quote.total')} value={money(quote.total)} />
