@@ -118,14 +118,16 @@ function Totals({ totals, series, filters, openLines }) {
         <Text variant="display">{format.money(totals.owed)}</Text>
         <Text variant="caption">{t('coupons.settlement.owedHint')}</Text>
       </View>
-      <TrendChart
-        series={series}
-        valueKey="owed"
-        tone="teal"
-        label={t('coupons.settlement.chart')}
-        formatValue={format.money}
-        onSelect={(days) => openLines({ ...days, kind: 'delivered' })}
-      />
+      {totals.owed > 0 && (
+        <TrendChart
+          series={series}
+          valueKey="owed"
+          tone="teal"
+          label={t('coupons.settlement.chart')}
+          formatValue={format.money}
+          onSelect={(days) => openLines({ ...days, kind: 'delivered' })}
+        />
+      )}
       <Tiles tiles={tiles} />
       <Fact label={t('coupons.settlement.undone')} value={format.number(totals.undone)} />
       <Fact label={t('coupons.settlement.applied')} value={format.money(totals.applied)} />
