@@ -2,25 +2,49 @@ import { lookup } from 'node:dns/promises';
 import http from 'node:http';
 import https from 'node:https';
 import { BlockList, isIP } from 'node:net';
-import axios from 'axios';
 import { RequestFilteringHttpAgent, RequestFilteringHttpsAgent } from 'request-filtering-agent';
 import { invalid } from './errors.js';
 import { signedHeaders } from './signatures.js';
 
 const TIMEOUT_MS = 10_000;
+// Under the five seconds after which many servers close an idle connection, so that no post is lost to that race.
+const IDLE_MS = 4000;
 const REPLY_LIMIT_BYTES = 64 * 1024;
+const HEADERS = { 'content-type': 'application/json', 'user-agent': 'Forecourt' };
 const PRIVATE_HINT = 'This is a private address. Use a public one, or start the server with ALLOW_PRIVATE_URLS=1';
 
 const PRIVATE_RANGES = new BlockList();
-for (const range of '0.0.0.0/8 10.0.0.0/8 100.64.0.0/10 127.0.0.0/8 169.254.0.0/16 172.16.0.0/12 192.168.0.0/16 224.0.0.0/3 ::/127 fc00::/7 fe80::/10'.split(
-  ' ',
-)) {
+for (const range of [
+  '0.0.0.0/8',
+  '10.0.0.0/8',
+  '100.64.0.0/10',
+  '127.0.0.0/8',
+  '169.254.0.0/16',
+  '172.16.0.0/12',
+  '192.168.0.0/16',
+  '224.0.0.0/3',
+  '::/127',
+  'fc00::/7',
+  'fe80::/10',
+]) {
   const [start, bits] = range.split('/');
   PRIVATE_RANGES.addSubnet(start, Number(bits), `ipv${isIP(start)}`);
 }
 
 const isPrivateHost = (host) =>
   isIP(host) ? PRIVATE_RANGES.check(host, `ipv${isIP(host)}`) : /(^|\.)localhost\.?$/i.test(host);
+
+/** Gives the response once its status has come. The time limit runs on until its body has too. */
+const post = (address, body, options) =>
+  new Promise((resolve, reject) => {
+    const request = (address.protocol === 'https:' ? https : http).request(address, { method: 'POST', ...options });
+    const timer = setTimeout(() => request.destroy(new Error('No answer in time')), TIMEOUT_MS);
+    request
+      .on('response', resolve)
+      .on('error', reject)
+      .on('close', () => clearTimeout(timer))
+      .end(body);
+  });
 
 /** The start of a reply. A long one is cut off, since its status has already said what matters. */
 async function startOf(stream) {
@@ -38,14 +62,8 @@ export function createOutbound({ allowPrivateUrls }) {
   const [HttpAgent, HttpsAgent] = allowPrivateUrls
     ? [http.Agent, https.Agent]
     : [RequestFilteringHttpAgent, RequestFilteringHttpsAgent];
-  const agents = { httpAgent: new HttpAgent({ keepAlive: true }), httpsAgent: new HttpsAgent({ keepAlive: true }) };
-  const client = axios.create({
-    ...agents,
-    proxy: false,
-    maxRedirects: 0,
-    responseType: 'stream',
-    validateStatus: null,
-  });
+  const reuse = { keepAlive: true, timeout: IDLE_MS };
+  const agents = { 'http:': new HttpAgent(reuse), 'https:': new HttpsAgent(reuse) };
   const isRefused = (host) => !allowPrivateUrls && isPrivateHost(host.replace(/^\[|\]$/g, ''));
 
   function checkHost(field, host) {
@@ -57,21 +75,14 @@ export function createOutbound({ allowPrivateUrls }) {
     async postSigned({ url, secret, id, payload }) {
       const body = JSON.stringify(payload);
       try {
-        const { status, data } = await client.post(url, body, {
-          headers: { 'content-type': 'application/json', ...signedHeaders(secret, id, body) },
-          signal: AbortSignal.timeout(TIMEOUT_MS),
-        });
-        return {
-          ok: status >= 200 && status < 300,
-          status,
-          reply: await startOf(data).catch((error) => error.message),
-        };
+        const address = new URL(url);
+        const headers = { ...HEADERS, ...signedHeaders(secret, id, body) };
+        const response = await post(address, body, { agent: agents[address.protocol], headers });
+        const status = response.statusCode;
+        const reply = await startOf(response).catch((error) => error.message);
+        return { ok: status >= 200 && status < 300, status, reply };
       } catch (error) {
-        return {
-          ok: false,
-          status: null,
-          reply: axios.isCancel(error) ? 'No answer in time' : error.message || error.code,
-        };
+        return { ok: false, status: null, reply: error.message || error.code };
       }
     },
 

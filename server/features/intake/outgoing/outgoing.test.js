@@ -10,6 +10,7 @@ import { openReceiver } from '../../../testing/receiver.js';
 import { eventually } from '../../../testing/waiting.js';
 import { newPhone, worldForFile } from '../../../testing/world.js';
 import { senderOf, submitLeads } from '../submissions.js';
+import { FEWEST_IN_FLIGHT, notePace, slotsOf } from './pace.js';
 
 const world = await worldForFile({ live: true });
 const { admin } = world;
@@ -126,6 +127,21 @@ test('a receiver that never answers delays no other', async () => {
   await eventually(() => receiver.requests.length === 1);
   assert.ok(deadReceiver.requests.length < 100);
   await admin.patch(`/integrations/${dead.id}`, { paused: true });
+});
+
+test('a receiver that keeps up is sent more at once, and one that fails is back to the fewest', async () => {
+  const [system, receiver] = await listeningSystem();
+  await system.post(
+    '/intake/leads',
+    Array.from({ length: 300 }, () => ({ phone: newPhone() })),
+  );
+  await eventually(() => receiver.requests.length === 300);
+  assert.equal(new Set(receiver.requests.map(({ headers }) => headers['webhook-id'])).size, 300);
+
+  notePace('another', Array(40).fill({ ok: true }));
+  assert.equal(slotsOf('another'), FEWEST_IN_FLIGHT + 40);
+  notePace('another', [{ ok: true }, { ok: false }]);
+  assert.equal(slotsOf('another'), FEWEST_IN_FLIGHT);
 });
 
 test('after three days a webhook is given up, and the admin can send it again', async () => {

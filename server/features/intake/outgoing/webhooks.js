@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { after, HOUR } from '../../../../domain/calendar.js';
 import { clock } from '../../../platform/clock.js';
-import { idsOf } from '../../../platform/collections.js';
+import { groupBy, idsOf } from '../../../platform/collections.js';
 import { mapPage, pageOf } from '../../../platform/database/paging.js';
 import { findRow, updateRows, whereGiven } from '../../../platform/database/rows.js';
 import { conflict, found } from '../../../platform/errors.js';
@@ -12,8 +12,8 @@ import { sendingJobs } from '../../../platform/sending-jobs.js';
 import { loadIntegrations } from '../integrations.js';
 import { storable } from '../storable.js';
 import { DELIVERY_JOB, payloadOf, RETRIED_FOR_MS, webhookIdOf } from './outbox.js';
+import { FEWEST_IN_FLIGHT, notePace, slotsOf } from './pace.js';
 
-const IN_FLIGHT_EACH = 32;
 // Longer than a post may take. If the process dies meanwhile, the delivery falls due again after this.
 const LEASE_MS = 15_000;
 const KEPT_ATTEMPTS = 20;
@@ -38,14 +38,14 @@ async function claim(tx) {
   const receivers = [...byId.values()].filter(({ webhookUrl, paused }) => webhookUrl && !paused);
   if (receivers.length === 0) return { requests: [] };
 
-  const now = clock.now();
+  const [now, ids] = [clock.now(), idsOf(receivers)];
   const { rows } = await sql`
     update webhook_deliveries set is_sending = true, due_at = ${after(now, LEASE_MS)} where id = any(array(
       select due.id from (
-        select id, ${IN_FLIGHT_EACH} - (
+        select id, allowed - (
           select count(*) from webhook_deliveries where is_sending and integration_id = receivers.id and due_at > ${now}
         ) as slots
-        from unnest(${idsOf(receivers)}::uuid[]) as receivers (id)
+        from unnest(${ids}::uuid[], ${ids.map(slotsOf)}::int[]) as receivers (id, allowed)
       ) as receiver, lateral (
         select id from webhook_deliveries as delivery
         where integration_id = receiver.id and state = 'pending' and due_at <= ${now} and not exists (
@@ -63,6 +63,7 @@ async function claim(tx) {
       ...requestFor(byId.get(delivery.integrationId), webhookIdOf(delivery), delivery),
       delivery,
     })),
+    isBacklogged: rows.length >= FEWEST_IN_FLIGHT,
   };
 }
 
@@ -81,6 +82,7 @@ function afterAttempt({ request: { delivery }, ...answer }) {
 }
 
 async function record(tx, outcomes) {
+  for (const [id, answers] of groupBy(outcomes, ({ request }) => request.delivery.integrationId)) notePace(id, answers);
   const deliveries = outcomes.map(afterAttempt);
   await updateRows(tx, 'webhookDeliveries', deliveries, ['state', 'isSending', 'attemptCount', 'dueAt', 'attempts']);
   wakeJob(tx, DELIVERY_JOB);
