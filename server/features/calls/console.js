@@ -1,10 +1,8 @@
 import { sql } from 'kysely';
 import { after, DAY } from '../../../domain/calendar.js';
 import { CALL_RESULTS } from '../../../domain/lifecycle.js';
-import { minutesLeft } from '../../../domain/packages.js';
 import { clock } from '../../platform/clock.js';
 import { idsOf } from '../../platform/collections.js';
-import { countUpTo } from '../../platform/database/counting.js';
 import { mapPage, pageOf } from '../../platform/database/paging.js';
 import { isAny } from '../../platform/database/rows.js';
 import { loadNetwork } from '../accounts/network.js';
@@ -13,14 +11,14 @@ import { currentLeadId } from '../leads/lead-rows.js';
 import { leadsInScope, nameFrom } from '../leads/queries.js';
 import { packagesInService } from '../packages/in-service.js';
 import { loadProviders } from '../packages/providers.js';
-import { isPending } from './call-rows.js';
-
-const COUNT_LIMIT = 1000;
 
 /** The console's lists. A call is shown to whoever may see its lead today. */
 export const CALL_VIEWS = {
-  waiting: { where: sql`${isPending} and robot_calls.state = 'waiting'`, by: ['score', 'id'] },
-  calling: { where: sql`${isPending} and robot_calls.seat_held_until is not null`, by: ['score', 'id'] },
+  waiting: { where: sql`robot_calls.state = 'waiting'`, by: ['score', 'id'] },
+  calling: {
+    where: sql`robot_calls.state in ('sending', 'calling') and robot_calls.seat_held_until is not null`,
+    by: ['score', 'id'],
+  },
   finished: { where: sql`robot_calls.finished_at is not null`, by: ['finishedAt', 'id'] },
 };
 
@@ -40,7 +38,7 @@ export async function loadRobotState(db, caller) {
   return { paused, stores, providers: [...providers.values()], obstacleIn };
 }
 
-function callsInScope(db, caller) {
+export function callsInScope(db, caller) {
   const calls = db.selectFrom('robotCalls');
   if (caller.role === 'admin') return calls;
   return calls.where('leadId', 'in', leadsInScope(db.selectFrom('leads').select('leads.id'), caller));
@@ -76,28 +74,6 @@ export async function listCalls(db, caller, { leadId, view, ...page }) {
   const state = await loadRobotState(db, caller);
   const found = await pageOf(calls, page, { by: by.map((column) => `robotCalls.${column}`) });
   return mapPage(found, (call) => present(state, call));
-}
-
-/** Counts up to a limit, so that a long queue costs no more than a short one. */
-export async function countUpToLimit(db, query) {
-  const { count } = await db.selectNoFrom(countUpTo(query, COUNT_LIMIT).as('count')).executeTakeFirst();
-  return count;
-}
-
-export async function readConsole(db, caller, robot) {
-  const count = (where) => countUpToLimit(db, callsInScope(db, caller).where(where));
-  return {
-    paused: robot.paused,
-    countLimit: COUNT_LIMIT,
-    counts: { waiting: await count(CALL_VIEWS.waiting.where), calling: await count(CALL_VIEWS.calling.where) },
-    providers: robot.providers.map((provider) => ({
-      packageId: provider.id,
-      storeName: robot.stores.get(provider.storeId)?.name ?? null,
-      minutesLeft: minutesLeft(provider),
-      seats: provider.seats,
-      downSince: provider.downSince,
-    })),
-  };
 }
 
 const countWhere = (condition, name) => sql`count(*) filter (where ${condition})`.as(name);

@@ -5,17 +5,10 @@ import { id, idParams, ids, oneOf, pageQuery, text } from '../../../domain/schem
 import { doNotCallSchema, workSeatSchema } from '../../../domain/schemas/packages.js';
 import { PUBLIC } from '../../platform/http/routes.js';
 import { receiveCallback } from './callbacks.js';
-import {
-  CALL_VIEWS,
-  countUpToLimit,
-  listCalls,
-  loadRobotState,
-  readCall,
-  readConsole,
-  readResults,
-} from './console.js';
+import { CALL_VIEWS, listCalls, readCall, readResults } from './console.js';
 import { addToList, listDoNotCall, removeFromList, stopCallingLead } from './do-not-call.js';
-import { awaitingManualCall, listManualCalls, recordManualCall } from './manual-calls.js';
+import { listManualCalls, recordManualCall } from './manual-calls.js';
+import { readOverview } from './overview.js';
 import { placePhoneCall } from './phone-calls.js';
 import { cancelRobotCall, pauseRobot, requestRobotCall, verifyMany } from './requests.js';
 import { freeSeat, giveSeat, listSeats, readServices } from './work-seats.js';
@@ -23,13 +16,6 @@ import { freeSeat, giveSeat, listSeats, readServices } from './work-seats.js';
 const route = (method, url, access, summary, rest) => ({ method, url, access, summary, ...rest });
 const leadBody = z.object({ leadId: id });
 const storeQuery = z.object({ storeId: id.optional() });
-
-async function readOverview(db, caller) {
-  const robot = await loadRobotState(db, caller);
-  const { counts, ...overview } = await readConsole(db, caller, robot);
-  const manual = await countUpToLimit(db, await awaitingManualCall(db, caller, robot));
-  return { ...overview, counts: { ...counts, manual } };
-}
 
 const robotRoutes = [
   route('POST', '/robot-calls', STAFF, 'Ask the robot to call a lead. For a recalled lead it is the verification', {
