@@ -1,4 +1,4 @@
-import { spawn, spawnSync } from 'node:child_process';
+import { execFileSync, spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import fs from 'node:fs';
 import os from 'node:os';
@@ -13,7 +13,17 @@ const env = { ...process.env, PATH: `${process.env.PATH}${path.delimiter}/usr/sb
 /** The settings below are those of version 2.3, which 2.4 no longer reads. */
 export const HAS_DOVECOT = /^2\.3\./.test(spawnSync('dovecot', ['--version'], { env }).stdout);
 
-function settings(folder, port, password) {
+/** A self-signed certificate for loopback, which a process trusts only through `NODE_EXTRA_CA_CERTS`. */
+function makeCertificate(folder) {
+  const options = '-x509 -nodes -newkey rsa:2048 -subj /CN=Dovecot -addext subjectAltName=IP:127.0.0.1'.split(' ');
+  execFileSync('openssl', ['req', ...options, '-keyout', 'key.pem', '-out', 'cert.pem'], {
+    cwd: folder,
+    stdio: 'ignore',
+  });
+  return `${folder}/cert.pem`;
+}
+
+function settings(folder, { port, password }, tlsPort) {
   const { uid, gid, username } = os.userInfo();
   const NOBODY = 65_534;
   const asSelf = () => `
@@ -27,7 +37,8 @@ function settings(folder, port, password) {
     log_path = ${folder}/log
     listen = 127.0.0.1
     protocols = imap
-    ssl = no
+    ssl_cert = <${folder}/cert.pem
+    ssl_key = <${folder}/key.pem
     first_valid_uid = 1
     mail_location = maildir:${folder}/mail/%n
     passdb {
@@ -45,6 +56,9 @@ function settings(folder, port, password) {
       chroot =
       inet_listener imap {
         port = ${port}
+      }
+      inet_listener imaps {
+        port = ${tlsPort}
       }
     }
   `;
@@ -64,7 +78,8 @@ export async function startDovecot() {
   // Started by root, Dovecot handles mail as another user.
   fs.chmodSync(folder, 0o755);
   fs.chmodSync(`${folder}/mail`, 0o777);
-  fs.writeFileSync(`${folder}/dovecot.conf`, settings(folder, mailbox.port, mailbox.password));
+  const [certificate, tlsPort] = [makeCertificate(folder), await freePort()];
+  fs.writeFileSync(`${folder}/dovecot.conf`, settings(folder, mailbox, tlsPort));
   const dovecot = spawn('dovecot', ['-F', '-c', `${folder}/dovecot.conf`], {
     env,
     stdio: ['ignore', 'ignore', 'inherit'],
@@ -80,11 +95,18 @@ export async function startDovecot() {
   });
   await eventually(() => {
     const { host, port, account, password } = mailbox;
-    client = new ImapFlow({ host, port, secure: false, auth: { user: account, pass: password }, logger: false });
+    client = new ImapFlow({
+      host,
+      port,
+      secure: false,
+      doSTARTTLS: false,
+      auth: { user: account, pass: password },
+      logger: false,
+    });
     return client.connect().then(
       () => true,
       () => false,
     );
   }, 'Dovecot');
-  return { mailbox, client };
+  return { mailbox, client, certificate, tlsPort };
 }

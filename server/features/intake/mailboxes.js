@@ -7,7 +7,7 @@ import { transact } from '../../platform/database/transaction.js';
 import { found, invalid, Refusal } from '../../platform/errors.js';
 import { recordChange } from '../../platform/http/editable-table.js';
 import { claim, wakeJob } from '../../platform/scheduler.js';
-import { readEmail } from './formats/email.js';
+import { readMessage } from './formats/documents.js';
 import { loadIntegrations } from './integrations.js';
 import { MAX_REQUEST_BYTES } from './limits.js';
 import { storable } from './storable.js';
@@ -27,7 +27,7 @@ async function submissionsIn(client, uid) {
   if (outline.size > MAX_REQUEST_BYTES) return refused('The message is larger than 10 MB', subject);
 
   const { source } = await client.fetchOne(uid, { source: true }, { uid: true });
-  return readEmail(source).catch((error) => {
+  return readMessage(source).catch((error) => {
     if (error instanceof Refusal) return refused(error.message, subject);
     throw error;
   });

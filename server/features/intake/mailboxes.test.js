@@ -3,6 +3,8 @@ import { test } from 'node:test';
 import { MINUTE } from '../../../domain/calendar.js';
 import { subscribe } from '../../platform/events.js';
 import { HAS_DOVECOT, startDovecot } from '../../testing/dovecot.js';
+import { newInstall, serveInstall, setUpNetwork } from '../../testing/installs.js';
+import { eventually } from '../../testing/waiting.js';
 import { newPhone, worldForFile } from '../../testing/world.js';
 
 const message = (body) => `From: leads@finder.example\r\nSubject: New lead\r\n\r\n${body}\r\n`;
@@ -12,7 +14,8 @@ const leadMessage = () =>
 if (HAS_DOVECOT) {
   const world = await worldForFile();
   const { admin } = world;
-  const { mailbox, client } = await startDovecot();
+  const { mailbox, client, certificate, tlsPort } = await startDovecot();
+  const ENCRYPTED = [{ security: 'tls', port: tlsPort }, { security: 'starttls' }];
 
   /** An integration that polls a folder of its own, which holds the messages. */
   async function systemWithMail(messages, fields) {
@@ -59,6 +62,33 @@ if (HAS_DOVECOT) {
     await change({ folder: system.id });
     await world.runJobs();
     assert.deepEqual([await system.outcomes(), (await system.mailbox()).problem], [['created'], null]);
+  });
+
+  test('a server whose certificate is not trusted is refused', async () => {
+    for (const fields of ENCRYPTED) {
+      const system = await systemWithMail([leadMessage()], fields);
+      await world.runJobs();
+      assert.match((await system.mailbox()).problem, /self-signed certificate/);
+      assert.equal(await system.unread(), 1);
+    }
+  });
+
+  test('mail is read over TLS and STARTTLS, and no reply or log line shows a stored secret', async (t) => {
+    const install = { ...(await newInstall()), NODE_EXTRA_CA_CERTS: certificate, LOG_LEVEL: 'debug' };
+    const server = await serveInstall(t, install);
+    const { admin: remote, system } = await setUpNetwork(server);
+    const replies = [];
+    for (const [index, fields] of ENCRYPTED.entries()) {
+      await client.append('INBOX', leadMessage());
+      replies.push(await remote.put(`/integrations/${system.id}/mailbox`, { ...mailbox, ...fields }));
+      await eventually(async () => (await remote.list('/leads')).length === index + 1, fields.security);
+    }
+
+    const [lead] = await remote.list('/leads');
+    for (const url of ['/integrations', '/rules/changes', '/metrics', `/leads/${lead.id}/customer/export`])
+      replies.push(await remote.get(url));
+    const shown = JSON.stringify(replies) + (await server.stop()).output;
+    for (const secret of [mailbox.password, system.webhookSecret, system.token]) assert.ok(!shown.includes(secret));
   });
 } else {
   console.warn(

@@ -40,7 +40,7 @@ function rowXml(cells, number) {
 }
 
 /** A one-sheet workbook, from batches of rows whose first is the headings. The XLSX libraries hold all rows in memory. */
-export async function* writeXlsx(batches, columnCount) {
+export async function* workbookOf(batches, columnCount) {
   const packed = [];
   const zip = new Zip((error, chunk) => {
     if (error) throw error;

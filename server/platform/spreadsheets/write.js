@@ -1,9 +1,7 @@
 import { Readable } from 'node:stream';
 import { setImmediate as yieldTurn } from 'node:timers/promises';
 import contentDisposition from 'content-disposition';
-import Papa from 'papaparse';
 import { guardText } from './text-cells.js';
-import { writeXlsx } from './write-xlsx.js';
 
 const BATCH_ROWS = 500;
 
@@ -26,12 +24,18 @@ async function* inBatches(columns, rows) {
 }
 
 async function* writeCsv(batches) {
+  const { default: Papa } = await import('papaparse');
   // Without a byte order mark, Excel reads UTF-8 as the local code page.
   yield Papa.BYTE_ORDER_MARK;
   for await (const rows of batches) {
     const guarded = rows.map((cells) => cells.map((cell) => (typeof cell === 'string' ? guardText(cell) : cell)));
     yield `${Papa.unparse(guarded)}\r\n`;
   }
+}
+
+async function* writeXlsx(batches, columnCount) {
+  const { workbookOf } = await import('./write-xlsx.js');
+  yield* workbookOf(batches, columnCount);
 }
 
 const FORMATS = {
