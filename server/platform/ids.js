@@ -1,16 +1,20 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 
-let lastTick = 0;
+const TICKS_A_MILLISECOND = 0x1000;
+const hex = (number, length) => number.toString(16).padStart(length, '0');
+let [millisecond, timeText, tick] = [0, '', 0];
 
 /**
  * A version 7 UUID. Ids from one process ascend, so they break ties in lists and land at the end of their indexes.
  * Use `newSecret` for what must not be guessed.
  */
 export function newId() {
-  const TICKS_A_MILLISECOND = 0x1000;
-  lastTick = Math.max(lastTick + 1, Date.now() * TICKS_A_MILLISECOND);
-  const time = lastTick.toString(16).padStart(15, '0');
-  return `${time.slice(0, 8)}-${time.slice(8, 12)}-7${time.slice(12)}${randomUUID().slice(18)}`;
+  tick += 1;
+  if (Date.now() > millisecond || tick === TICKS_A_MILLISECOND) {
+    [millisecond, tick] = [Math.max(Date.now(), millisecond + 1), 0];
+    timeText = hex(millisecond, 12).replace(/^.{8}/, '$&-');
+  }
+  return `${timeText}-7${hex(tick, 3)}${randomUUID().slice(18)}`;
 }
 
 export const newSecret = () => randomBytes(24).toString('base64url');

@@ -1,11 +1,14 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 const ITEMS_A_RUN = 200;
 
 /**
  * Lets concurrent callers share one run. `join(item)` waits for the run under way, if any, and
  * goes with the other items into the next `run(items)`, which answers a result for each. A run always starts after its
- * callers arrived, so none is given a stale answer.
+ * callers arrived, so none is given a stale answer. Where runs are dear, `gatherMs` lets more callers join one that
+ * had to wait anyway; a caller who finds nothing under way never waits.
  */
-export function shareRuns(run, { most = ITEMS_A_RUN } = {}) {
+export function shareRuns(run, { most = ITEMS_A_RUN, gatherMs = 0 } = {}) {
   const waiting = [];
   let isBusy = false;
 
@@ -26,6 +29,7 @@ export function shareRuns(run, { most = ITEMS_A_RUN } = {}) {
       // The embedded database answers without yielding, so requests that have arrived get their turn to join here.
       await new Promise(setImmediate);
       await settle(waiting.splice(0, most));
+      if (gatherMs > 0 && waiting.length > 0 && waiting.length < most) await sleep(gatherMs);
     }
     isBusy = false;
   }

@@ -1,10 +1,13 @@
 import { EventEmitter } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { newId } from './ids.js';
 
 const CHANNEL = 'forecourt';
 // NOTIFY carries under 8,000 bytes, so messages travel as base64 in parts.
 const PART_LENGTH = 7000;
+// Each NOTIFY wakes every process, so under load the messages of this long go together.
+const PAUSE_MS = 25;
 
 /**
  * Messages to every API process, this one included. They are hints: what must survive a crash is a row.
@@ -48,6 +51,7 @@ export class Signals extends EventEmitter {
       await sql`select pg_notify(${CHANNEL}, part) from unnest(${parts}::text[]) as part`
         .execute(this.#db)
         .catch((err) => this.log.warn({ err }, 'Other processes were not signalled'));
+      await sleep(PAUSE_MS);
     }
     this.#sending = null;
   }

@@ -3,7 +3,7 @@ import os from 'node:os';
 import path from 'node:path';
 import { after } from 'node:test';
 import { sql } from 'kysely';
-import { listTables } from '../features/upkeep/catalogue.js';
+import { listTables } from '../platform/database/tables.js';
 import { freePort } from '../platform/free-port.js';
 import { runCommand } from './command.js';
 import { createTestDatabase, POSTGRES_URL } from './database.js';

@@ -22,7 +22,8 @@ const lookUpOn = onePer((db) =>
   shareRuns(async (digests) => {
     // The subquery hides the list's length from the planner, which then keeps one plan for every length.
     const { rows } = await sql`
-      select id, name, role, store_id, token_digest from sign_ins join users on users.id = user_id
+      select id, name, role, store_id, token_digest, (select version from configuration_version) as configuration_version
+      from sign_ins join users on users.id = user_id
       where token_digest = any((select ${digests}::text[])::text[]) and expires_at > ${clock.now()}`.execute(db);
     const users = indexBy(rows, 'tokenDigest');
     return digests.map((tokenDigest) => users.get(tokenDigest));

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { idsOf } from '../../platform/collections.js';
 import { countUpTo } from '../../platform/database/counting.js';
 import { isAny } from '../../platform/database/rows.js';
-import { leadsInScope, listedLeads, VIEWS } from '../leads/queries.js';
+import { leadsInScope, listedLeads, VIEWS, withNames } from '../leads/queries.js';
 import { tasksOf, taskViews } from '../tasks/queries.js';
 
 const SHOWN = 5;
@@ -46,7 +46,8 @@ export async function readHome(db, caller) {
     const inView = listedLeads(db, caller)
       .where(VIEWS[view]())
       .where(sql`not ${isAny('leads.id', shownIds())}`);
-    leads[view] = counts[view] > 0 ? await inView.orderBy(urgency(caller)).orderBy('id').limit(SHOWN).execute() : [];
+    const first = counts[view] > 0 ? await inView.orderBy(urgency(caller)).orderBy('id').limit(SHOWN).execute() : [];
+    leads[view] = await withNames(db, caller, first);
   }
 
   const isNotShown = sql`(tasks.kind = 'manual' or not ${isAny('tasks.leadId', shownIds())})`;

@@ -1,3 +1,4 @@
+import { holdConfiguration } from '../../platform/database/configuration.js';
 import { insertRows } from '../../platform/database/rows.js';
 import { transact } from '../../platform/database/transaction.js';
 import { newId } from '../../platform/ids.js';
@@ -11,6 +12,7 @@ import { forLog } from './storable.js';
 
 const TEST_LEAD = 'A test lead, which creates nothing';
 const SHARED_UP_TO_LEADS = 20;
+const GATHER_MS = 3;
 
 export const senderOf = (integration) => ({
   actor: integration,
@@ -52,17 +54,16 @@ const logRow = (sender, now, { format, fields, original, rowNumber, replaces }, 
  * for it, in order. A submission is `{ format, fields, original? }`, and `sender` is
  * `{ actor, sourceId, integrationId?, importId?, storeId? }`.
  */
-export function submitLeads(tx, sender, submissions) {
+export async function submitLeads(tx, sender, submissions) {
+  await holdConfiguration(tx);
   return changeLeads(tx, sender.actor, async (batch) => {
     const { country } = batch.rules.settings;
     const readings = submissions.map((submission) => (submission.isTest ? {} : readEnquiry(submission, country)));
     const verdicts = await findRepeats(tx, sender, readings, batch.now);
 
     const claims = verdicts.flatMap(({ claim }) => claim ?? []);
-    const enquiries = readings.flatMap(({ enquiry }, index) =>
-      verdicts[index].claim ? { ...enquiry, sourceId: sender.sourceId } : [],
-    );
-    const received = await receiveEnquiries(batch, enquiries, { storeId: sender.storeId });
+    const enquiries = readings.filter((_reading, index) => verdicts[index].claim).map(({ enquiry }) => enquiry);
+    const received = await receiveEnquiries(batch, enquiries, sender);
     received.forEach(({ lead, outcome }, index) => Object.assign(claims[index], { leadId: lead.id, outcome }));
 
     const results = submissions.map((submission, index) => resultOf(submission, readings[index], verdicts[index]));
@@ -81,11 +82,14 @@ export function submitLeads(tx, sender, submissions) {
 }
 
 const committerOf = onePer((integration) =>
-  shareRuns(async (requests) => {
-    const all = requests.flatMap(({ submissions }) => submissions);
-    const results = await transact(requests[0].db, (tx) => submitLeads(tx, senderOf(integration), all));
-    return requests.map(({ submissions }) => results.splice(0, submissions.length));
-  }),
+  shareRuns(
+    async (requests) => {
+      const all = requests.flatMap(({ submissions }) => submissions);
+      const results = await transact(requests[0].db, (tx) => submitLeads(tx, senderOf(integration), all));
+      return requests.map(({ submissions }) => results.splice(0, submissions.length));
+    },
+    { gatherMs: GATHER_MS },
+  ),
 );
 
 /** `submitLeads` with a commit of its own. Small requests that arrive together share one, and each is answered after it. */

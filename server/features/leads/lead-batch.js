@@ -27,6 +27,8 @@ const blankLead = (now) => ({
   id: newId(),
   storeId: null,
   ownerId: null,
+  sourceId: null,
+  name: null,
   phone: null,
   otherPhones: [],
   email: null,
@@ -40,6 +42,9 @@ const blankLead = (now) => ({
   enquiries: 1,
   testDrives: 0,
   openOrders: 0,
+  score: 0,
+  rating: null,
+  scoreParts: null,
   status: 'new',
   statusSince: now,
   lostReason: null,
@@ -49,9 +54,10 @@ const blankLead = (now) => ({
   dispatchAt: null,
   arrivedAt: null,
   lastFollowUpAt: null,
-  ...NO_DEADLINE,
+  search: null,
   createdAt: now,
   updatedAt: now,
+  ...NO_DEADLINE,
 });
 
 export function illegalMove(lead) {
@@ -97,7 +103,7 @@ class LeadBatch {
 
   create(fields) {
     const lead = blankLead(this.now);
-    for (const [field, value] of Object.entries(fields)) if (value !== undefined) lead[field] = value;
+    for (const field in fields) if (fields[field] !== undefined) lead[field] = fields[field];
     this.#entries.set(lead.id, { lead: Object.assign(lead, this.rules.score(lead)), isScored: true });
     return lead;
   }

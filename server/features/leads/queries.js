@@ -1,14 +1,14 @@
 import { sql } from 'kysely';
 import { OPEN_STATUSES } from '../../../domain/lifecycle.js';
-import { phoneSearchDigits } from '../../../domain/phone.js';
-import { fold } from '../../../domain/text.js';
 import { clock } from '../../platform/clock.js';
+import { cachedConfiguration } from '../../platform/database/configuration.js';
+import { compiledOnce } from '../../platform/database/dialect.js';
 import { pageOf } from '../../platform/database/paging.js';
-import { containsText, isAny, whereGiven } from '../../platform/database/rows.js';
-import { loadNetwork } from '../accounts/network.js';
+import { asIsoText, isAny, whereGiven } from '../../platform/database/rows.js';
 import { inScope, visible } from '../accounts/scope.js';
 import { loadRulebook } from '../rules/rulebook.js';
 import { currentLeadId } from './lead-rows.js';
+import { matchesSearch } from './search.js';
 
 const LISTED = [
   'id',
@@ -55,16 +55,38 @@ export const nameFrom = (table, column) =>
 
 export const isOnDoNotCallList = sql`exists (select from do_not_call where do_not_call.phone = any(leads.phone || leads.other_phones))`;
 
-const selectLeads = (db, fields) =>
-  db
-    .selectFrom('leads')
-    .select(fields.map((field) => `leads.${field}`))
-    .select([
-      nameFrom('users', 'leads.ownerId').as('ownerName'),
-      nameFrom('stores', 'leads.storeId').as('storeName'),
-      nameFrom('sources', 'leads.sourceId').as('sourceName'),
-      isOnDoNotCallList.as('doNotCall'),
-    ]);
+const TIME_FIELD = /(At|Since)$/;
+
+/** The fields are compiled once: building thirty columns afresh took as long as routing the request. */
+function selecting(fields) {
+  const columns = fields.map((field) => {
+    const column = `leads.${field}`;
+    return TIME_FIELD.test(field) ? asIsoText(column).as(field) : sql.ref(column);
+  });
+  const selection = compiledOnce(sql.join([...columns, isOnDoNotCallList.as('doNotCall')]));
+  return (db) => db.selectFrom('leads').select(selection);
+}
+const selectListed = selecting(LISTED);
+const selectInFull = selecting([...LISTED, ...DETAILED]);
+
+const loadNames = cachedConfiguration(async (db) => {
+  const { rows } = await sql`
+    select id, name from users union all select id, name from stores union all select id, name from sources`.execute(
+    db,
+  );
+  return new Map(rows.map(({ id, name }) => [id, name]));
+});
+
+/** Adds the names of each lead's owner, store and source. Looking them up in SQL doubled the cost of a page. */
+export async function withNames(db, caller, leads) {
+  const names = await loadNames(db, caller.configurationVersion);
+  for (const lead of leads) {
+    lead.ownerName = names.get(lead.ownerId) ?? null;
+    lead.storeName = names.get(lead.storeId) ?? null;
+    lead.sourceName = names.get(lead.sourceId) ?? null;
+  }
+  return leads;
+}
 
 export const leadsInScope = (query, caller) =>
   inScope(query, caller, { store: 'leads.storeId', owner: 'leads.ownerId' });
@@ -90,8 +112,8 @@ export const VIEWS = {
     sql`leads.next_follow_up_at is not null and (leads.overdue_since is not null or leads.next_follow_up_at <= ${clock.now()})`,
 };
 
-/** The leads that the caller may see, with the fields of a list row. */
-export const listedLeads = (db, caller) => leadsInScope(selectLeads(db, LISTED), caller);
+/** The leads that the caller may see, with the fields of a list row but for those of `withNames`. */
+export const listedLeads = (db, caller) => leadsInScope(selectListed(db), caller);
 
 export async function listLeads(db, caller, { q, status, tag, view, pool, limit, cursor, ...exact }) {
   let leads = whereGiven(listedLeads(db, caller), exact);
@@ -100,19 +122,15 @@ export async function listLeads(db, caller, { q, status, tag, view, pool, limit,
   if (view) leads = leads.where(VIEWS[view]());
   // The first condition lets the planner use the index, which leaves out leads with no tags.
   if (tag) leads = leads.where(sql`tags <> '{}' and tags @> array[${tag}::text]`);
-  if (q) {
-    const digits = /\d/.test(q) && phoneSearchDigits(q, (await loadNetwork(db)).settings.country);
-    for (const part of digits ? [digits] : fold(q).split(' ')) leads = leads.where(containsText('search', part));
-  }
-  return pageOf(leads, { limit, cursor }, { by: ['createdAt', 'id'] });
+  if (q) leads = leads.where(await matchesSearch(db, caller, q));
+  const page = await pageOf(leads, { limit, cursor }, { by: ['leads.createdAt', 'leads.id'] });
+  return { ...page, items: await withNames(db, caller, page.items) };
 }
 
 /** One lead in full, answering 404 or 403 unless the caller may see it. A merged lead's id gives its survivor. */
 export async function readLead(db, caller, id) {
-  const row = await selectLeads(db, [...LISTED, ...DETAILED])
-    .where('id', '=', currentLeadId(id))
-    .executeTakeFirst();
-  const lead = visible(caller, row, 'lead');
+  const row = await selectInFull(db).where('id', '=', currentLeadId(id)).executeTakeFirst();
+  const [lead] = await withNames(db, caller, [visible(caller, row, 'lead')]);
   const { intervalHours, maxMisses } = (await loadRulebook(db)).followUpRules.get(lead.rating);
   return { ...lead, intervalHours, maxMisses };
 }

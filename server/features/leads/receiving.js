@@ -16,8 +16,9 @@ export function createLead(batch, fields, how = {}) {
   const { sources, stores } = batch.rules;
   const region = fields.region ?? sources.get(fields.sourceId).region ?? stores.get(fields.storeId)?.region;
   const name = fields.name ?? fields.phone ?? fields.email;
-  const lead = batch.create({ ...fields, name, region, arrivedAt: fields.storeId ? batch.now : null });
-  if (!lead.storeId) batch.move(lead, 'startCleansing');
+  const lead = batch.create({ ...fields, name, region });
+  if (lead.storeId) lead.arrivedAt = batch.now;
+  else batch.move(lead, 'startCleansing');
   batch.note(lead, 'lead.created', {
     sourceId: lead.sourceId,
     score: lead.score,
@@ -83,25 +84,24 @@ async function lockCandidates(batch, enquiries, storeId) {
 
 /**
  * Takes in enquiries from outside systems and files, and answers `{ lead, outcome }` for each: `created` or `merged`.
- * An enquiry has lead fields, with `sourceId`, `otherPhones`, and an E.164 `phone` or an `email`.
+ * An enquiry has lead fields, with `tags`, `otherPhones`, and an E.164 `phone` or an `email`.
  * With `storeId` the leads go to that store and match only its leads.
  */
-export async function receiveEnquiries(batch, enquiries, { storeId: givenStoreId } = {}) {
+export async function receiveEnquiries(batch, enquiries, { sourceId, storeId: givenStoreId }) {
   const storeId = givenStoreId ?? null;
   const { index, byEmail } = await lockCandidates(batch, enquiries, storeId);
   const isInReach = (lead) => !storeId || lead.storeId === storeId;
 
   const received = [];
   for (const given of enquiries) {
-    const enquiry = { ...given, tags: distinct([...(given.tags ?? []), ...batch.rules.findTags(given.notes)]) };
+    const enquiry = { storeId, sourceId, ...given };
+    enquiry.tags = distinct([...given.tags, ...batch.rules.findTags(given.notes)]);
     const sharingEmail = (enquiry.email && byEmail.get(enquiry.email)) || [];
     const byPhone = phonesOf(enquiry).flatMap((phone) => index.holdersOf(phone));
     const matches = [...byPhone, ...sharingEmail.filter((lead) => !lead.phone || !enquiry.phone)].filter(isInReach);
 
     const isKnown = matches.length > 0;
-    const lead = isKnown
-      ? leadToJoin(batch, matches, index, storeId)
-      : createLead(batch, { ...enquiry, storeId }, { submitted: true });
+    const lead = isKnown ? leadToJoin(batch, matches, index, storeId) : createLead(batch, enquiry, { submitted: true });
     if (isKnown) await joinLead(batch, lead, enquiry, index);
     else index.add(lead);
     if (lead.email && lead.email === enquiry.email && !sharingEmail.includes(lead)) {

@@ -12,7 +12,7 @@ import { assignLead, holdActiveUsers } from '../leads/assigning.js';
 import { actOnLeads } from '../leads/bulk-actions.js';
 import { moveToStores } from '../leads/dispatching.js';
 import { illegalMove } from '../leads/lead-batch.js';
-import { listedLeads } from '../leads/queries.js';
+import { listedLeads, withNames } from '../leads/queries.js';
 
 const COUNT_LIMIT = 1000;
 
@@ -27,9 +27,9 @@ export async function readWaitingLeads(db, caller) {
     .where(
       sql`not exists (select from robot_calls where lead_id = leads.id and result = 'pending' and coalesce(due_at, requested_at) > ${longAgo})`,
     )
-    .orderBy('statusSince');
+    .orderBy('leads.statusSince');
   const { count } = await db.selectNoFrom(countUpTo(waiting, COUNT_LIMIT).as('count')).executeTakeFirstOrThrow();
-  const oldest = (await waiting.limit(1).executeTakeFirst()) ?? null;
+  const [oldest = null] = await withNames(db, caller, await waiting.limit(1).execute());
   return { count, countLimit: COUNT_LIMIT, minutes: poolAlertMinutes, oldest };
 }
 

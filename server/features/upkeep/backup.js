@@ -2,7 +2,8 @@ import { sql } from 'kysely';
 import { clock } from '../../platform/clock.js';
 import { appliedMigrations } from '../../platform/database/migrate.js';
 import { FORMAT, writeLines } from './backup-file.js';
-import { listSequences, listTables } from './catalogue.js';
+import { listTables } from '../../platform/database/tables.js';
+import { listSequences } from './catalogue.js';
 
 const BATCH_BYTES = 8 * 1024 * 1024;
 const BATCH_ROWS = 2000;

@@ -1,16 +1,5 @@
 import { sql } from 'kysely';
-
-/** Forecourt's tables as `{ name, columns: [{ name, type }] }`, read from the database, so a new one is never forgotten. */
-export async function listTables(db) {
-  const { rows } = await sql`
-    select relname as name,
-      json_agg(json_build_object('name', attname, 'type', format_type(atttypid, atttypmod)) order by attnum) as columns
-    from pg_class join pg_attribute on attrelid = pg_class.oid
-    where relnamespace = current_schema()::regnamespace and relkind = 'r' and relname <> 'migrations'
-      and attnum > 0 and not attisdropped and attgenerated = ''
-    group by relname order by relname`.execute(db);
-  return rows;
-}
+import { listTables } from '../../platform/database/tables.js';
 
 /** Each foreign key: its `name`, `table`, first `column`, `target` table and SQL `definition`. */
 export async function listForeignKeys(db) {

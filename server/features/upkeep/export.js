@@ -2,7 +2,8 @@ import { clock } from '../../platform/clock.js';
 import { toField } from '../../platform/database/dialect.js';
 import { isAny } from '../../platform/database/rows.js';
 import { recordEvents } from '../../platform/events.js';
-import { listForeignKeys, listTables } from './catalogue.js';
+import { listTables } from '../../platform/database/tables.js';
+import { listForeignKeys } from './catalogue.js';
 import { identityOf, leadsOfCustomer } from './customer.js';
 
 const CREDENTIAL = /secret|token|digest/;

@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import { applyMigrations } from '../../platform/database/migrate.js';
+import { listTables } from '../../platform/database/tables.js';
 import { UsageError } from '../../platform/errors.js';
 import { FORMAT, notABackup, readEntries } from './backup-file.js';
-import { hasData, listForeignKeys, listTables } from './catalogue.js';
+import { hasData, listForeignKeys } from './catalogue.js';
 
 async function dropEverything(tx) {
   const { rows } = await sql`select current_schema() as name`.execute(tx);

@@ -1,4 +1,4 @@
-import { PostgresDialect, PostgresQueryCompiler } from 'kysely';
+import { PostgresDialect, PostgresQueryCompiler, sql } from 'kysely';
 import pg from 'pg';
 
 const MOST_PREPARED = 400;
@@ -20,6 +20,9 @@ class SnakeCaseCompiler extends PostgresQueryCompiler {
   }
 }
 
+/** A fragment with no parameters as plain text, which costs nothing to put into query after query. */
+export const compiledOnce = (fragment) => sql.raw(new SnakeCaseCompiler().compileQuery(fragment.toOperationNode()).sql);
+
 class CamelCaseQuery extends pg.Query {
   handleRowDescription(message) {
     for (const field of message.fields) field.name = toField(field.name);
@@ -32,7 +35,8 @@ const statementNames = new Map();
 /** A named statement is parsed once a connection. A search is not named: its best plan depends on what is typed. */
 function nameOf(text, values) {
   if (statementNames.has(text)) return statementNames.get(text);
-  if (values.length === 0 || statementNames.size >= MOST_PREPARED || / i?like /.test(text)) return undefined;
+  const mayBeSeveral = values.length === 0 && !text.startsWith('select');
+  if (mayBeSeveral || statementNames.size >= MOST_PREPARED || / (i?like|@@) /.test(text)) return undefined;
   return statementNames.set(text, `s${statementNames.size}`).get(text);
 }
 

@@ -4,6 +4,7 @@ import { Dialect } from './dialect.js';
 import { ownFolder } from './folder-owner.js';
 import { migrate } from './migrate.js';
 import { openPostgres } from './postgres.js';
+import { learnColumnTypes } from './tables.js';
 import { attachSignals } from './transaction.js';
 import './value-types.js';
 
@@ -32,6 +33,7 @@ export async function openDatabase(config, log) {
 
   try {
     await migrate(db);
+    await learnColumnTypes(db);
     if (listen) await signals.connect(db, listen, log);
   } catch (error) {
     await close();

@@ -10,7 +10,7 @@ export function openPostgres(connectionString, log) {
     connectionString,
     application_name: APPLICATION_NAME,
     // Compiling a query takes longer than any of ours runs.
-    options: '-c jit=off',
+    options: '-c jit=off -c timezone=UTC -c datestyle=ISO',
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,

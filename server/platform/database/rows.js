@@ -1,31 +1,13 @@
 import { sql } from 'kysely';
-import { toColumn } from './dialect.js';
-
-/** The records as one JSON parameter that the table's own row type decodes, so any number of them is one statement. */
-function recordset(table, records, fields) {
-  const columns = fields.map(toColumn);
-  // A batch's rows share a few Date objects, and writing one out is slow.
-  const times = new Map();
-  const textOf = (time) => times.get(time) ?? times.set(time, time.toJSON()).get(time);
-  const rows = records.map((record) => {
-    const row = {};
-    for (let index = 0; index < fields.length; index += 1) {
-      const value = record[fields[index]];
-      if (value !== null && value !== undefined) row[columns[index]] = value instanceof Date ? textOf(value) : value;
-    }
-    return row;
-  });
-  return sql`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(rows)}::json)`;
-}
+import { distinct } from '../collections.js';
+import { recordset } from './recordset.js';
 
 /** An insert of all the records, to which `onConflict` or `returning` can be added. Missing fields become null. */
 export function insertQuery(db, table, records, fields = Object.keys(records[0])) {
   return db
     .insertInto(table)
     .columns(fields)
-    .expression(
-      sql`select ${sql.raw(fields.map((field) => `"${toColumn(field)}"`).join())} from ${recordset(table, records, fields)}`,
-    );
+    .expression(recordset(table, records, fields));
 }
 
 export async function insertRows(db, table, records, fields) {
@@ -37,7 +19,7 @@ export async function updateRows(db, table, records, fields) {
   if (records.length === 0) return;
   await db
     .updateTable(table)
-    .from(recordset(table, records, ['id', ...fields]).as('changed'))
+    .from(sql`(${recordset(table, records, distinct(['id', ...fields]))})`.as('changed'))
     .set(Object.fromEntries(fields.map((field) => [field, sql.ref(`changed.${field}`)])))
     .whereRef(`${table}.id`, '=', 'changed.id')
     // The planner cannot see into the recordset, and without this may scan the whole table.
@@ -55,6 +37,9 @@ export const isAny = (column, values) => sql`${sql.ref(column)} = any(${values})
 
 /** `column` holds `text` anywhere, with no character of `text` acting as a wildcard. */
 export const containsText = (column, text) => sql`${sql.ref(column)} like ${`%${text.replace(/[\\%_]/g, '\\$&')}%`}`;
+
+/** A time as the API writes it. It never becomes a Date, which for a page of rows is a tenth of the work. */
+export const asIsoText = (column) => sql`${sql.ref(column)}::timestamp`;
 
 /** Narrows a query to the rows that equal each filter that was given. */
 export function whereGiven(query, filters) {

@@ -1,6 +1,6 @@
 import pg from 'pg';
 
-const { INT8, NUMERIC, DATE, TIMESTAMPTZ } = pg.types.builtins;
+const { INT8, NUMERIC, DATE, TIMESTAMP, TIMESTAMPTZ } = pg.types.builtins;
 const parseAnyInstant = pg.types.getTypeParser(TIMESTAMPTZ);
 const ORDINARY_INSTANT = /^2\d{3}-.*[+-]\d\d$/;
 
@@ -10,3 +10,8 @@ pg.types.setTypeParser(NUMERIC, Number);
 pg.types.setTypeParser(DATE, String);
 // V8 reads the usual form itself, several times faster than the driver.
 pg.types.setTypeParser(TIMESTAMPTZ, (text) => (ORDINARY_INSTANT.test(text) ? new Date(text) : parseAnyInstant(text)));
+// No column lacks a zone. This is `asIsoText`, and every connection is in UTC.
+pg.types.setTypeParser(
+  TIMESTAMP,
+  (text) => `${text.slice(0, 10)}T${text.slice(11, 19)}.${text.slice(20, 23).padEnd(3, '0')}Z`,
+);

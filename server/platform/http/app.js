@@ -1,17 +1,17 @@
 import { createRequire } from 'node:module';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
 import websocket from '@fastify/websocket';
 import Fastify, { LogController } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { sql } from 'kysely';
 import { notFound, Refusal } from '../errors.js';
 import { requestSeconds } from '../metrics.js';
 import { answerError } from './error-handler.js';
-import { isTooDense, toJson } from './json.js';
+import { isTooDense } from './json.js';
 import { addRoutes, PUBLIC } from './routes.js';
 import { webApp } from './web-app.js';
 
@@ -71,7 +71,6 @@ export async function buildApp(features, context) {
   });
   app.decorateRequest('caller', null).decorateRequest('prepared', null);
   app.setValidatorCompiler(validatorCompiler);
-  app.setReplySerializer(toJson);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((request, reply) => answerError(notFound('address'), request, reply));
   app.addHook('onResponse', logRequest);
@@ -84,7 +83,9 @@ export async function buildApp(features, context) {
     parseJson(request, text || '{}', done);
   });
 
-  await app.register(helmet, SECURITY_HEADERS);
+  // Helmet's Fastify plugin would build the policy again for each request.
+  const secure = helmet(SECURITY_HEADERS);
+  app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, done));
   // Tokens travel in a header, never a cookie, so another origin gains nothing.
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
   await app.register(rateLimit, { global: false });

@@ -1,0 +1,33 @@
+import { sql } from 'kysely';
+import { phoneSearchDigits } from '../../../domain/phone.js';
+import { fold } from '../../../domain/text.js';
+import { loadNetwork } from '../accounts/network.js';
+
+/** As in the SQL function `fragments_of`, which the index holds. */
+const FRAGMENT_LENGTH = 4;
+
+/** What the index must hold for a word to be in the text. A short word starts a fragment, wherever it stands. */
+function fragmentsOf(word) {
+  const letters = [...word];
+  const from = (start) =>
+    `'${letters
+      .slice(start, start + FRAGMENT_LENGTH)
+      .join('')
+      .replace(/['\\]/g, '\\$&')}'`;
+  if (letters.length < FRAGMENT_LENGTH) return [`${from(0)}:*`];
+  return letters.slice(FRAGMENT_LENGTH - 1).map((_letter, start) => from(start));
+}
+
+/** The leads whose name or phones hold every word of `text`, as SQL. */
+export async function matchesSearch(db, caller, text) {
+  const { settings } = await loadNetwork(db, caller.configurationVersion);
+  const digits = phoneSearchDigits(text, settings.country);
+  const words = digits ? [digits] : fold(text).split(' ').filter(Boolean);
+  if (words.length === 0) return sql`true`;
+
+  // A short word finds so many leads that it only slows the index where there is a longer one.
+  const long = words.filter((word) => [...word].length >= FRAGMENT_LENGTH);
+  const fragments = (long.length > 0 ? long : words).flatMap(fragmentsOf).join(' & ');
+  const conditions = words.map((word) => sql`strpos(search, ${word}) > 0`);
+  return sql.join([...conditions, sql`fragments_of(search) @@ ${fragments}::tsquery`], sql` and `);
+}

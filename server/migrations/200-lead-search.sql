@@ -1,0 +1,19 @@
+-- The four characters from each position of a text. Far fewer leads share one than share a trigram, and the shorter
+-- ones at the end let a search of one to three characters use the index too.
+create function fragments_of(whole text) returns tsvector language plpgsql immutable strict parallel safe as $$
+declare
+  fragments text[] := '{}';
+begin
+  for start in 1..length(whole) loop
+    fragments[start] := substr(whole, start, 4);
+  end loop;
+  return array_to_tsvector(fragments);
+end
+$$;
+
+drop index leads_by_search;
+create index leads_by_search on leads using gin (store_id, fragments_of(search));
+analyze leads;
+
+-- Lists take owners' names from the cached configuration.
+create trigger renew_version after insert or update of name on users execute function renew_configuration_version();
