@@ -62,7 +62,9 @@ const blankLead = (now) => ({
 
 export function illegalMove(lead) {
   const where = lead.storeId ? 'in a store' : 'in the pool';
-  return conflict('illegal_move', `That cannot be done to a ${lead.status} lead ${where}`, { status: lead.status });
+  return conflict('illegal_move', `That cannot be done while the lead is ${lead.status} ${where}`, {
+    status: lead.status,
+  });
 }
 
 /**

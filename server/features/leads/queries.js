@@ -115,6 +115,12 @@ export const VIEWS = {
 /** The leads that the caller may see, with the fields of a list row but for those of `withNames`. */
 export const listedLeads = (db, caller) => leadsInScope(selectListed(db), caller);
 
+/** A page of `listedLeads`, newest first. */
+export async function pageOfLeads(db, caller, leads, paging) {
+  const page = await pageOf(leads, paging, { by: ['leads.createdAt', 'leads.id'] });
+  return { ...page, items: await withNames(db, caller, page.items) };
+}
+
 export async function listLeads(db, caller, { q, status, tag, view, pool, limit, cursor, ...exact }) {
   let leads = whereGiven(listedLeads(db, caller), exact);
   if (status) leads = leads.where(caller.role === 'admin' ? hasStatusAnywhere(status) : sql`leads.status = ${status}`);
@@ -123,8 +129,7 @@ export async function listLeads(db, caller, { q, status, tag, view, pool, limit,
   // The first condition lets the planner use the index, which leaves out leads with no tags.
   if (tag) leads = leads.where(sql`tags <> '{}' and tags @> array[${tag}::text]`);
   if (q) leads = leads.where(await matchesSearch(db, caller, q));
-  const page = await pageOf(leads, { limit, cursor }, { by: ['leads.createdAt', 'leads.id'] });
-  return { ...page, items: await withNames(db, caller, page.items) };
+  return pageOfLeads(db, caller, leads, { limit, cursor });
 }
 
 /** One lead in full, answering 404 or 403 unless the caller may see it. A merged lead's id gives its survivor. */
