@@ -1,6 +1,7 @@
 import { command, pagedQuery, recordQuery } from '../endpointHooks';
 
 export const useWaitingLeads = recordQuery('/pool/waiting');
+export const useTwins = pagedQuery('/leads/:id/twins', { offline: false });
 export const useReturnLeads = command('POST', '/leads/return');
 
 export const useTeam = recordQuery('/stores/:id/team');

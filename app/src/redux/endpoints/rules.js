@@ -14,7 +14,6 @@ export const DISPATCH_RULE_EDITS = editsOf('/dispatch-rules');
 
 export const useRatingRules = pagedQuery('/rating-rules', { whole: true });
 export const useDispatchRules = pagedQuery('/dispatch-rules', { whole: true });
-export const useFollowUpRules = pagedQuery('/follow-up-rules');
 export const useChangeFollowUpRule = command('PATCH', '/follow-up-rules/:id');
 
 export const useSettings = recordQuery('/settings');

@@ -1,53 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { ReasonSheet } from '../../components/form/ReasonSheet';
 import { Icon } from '../../components/Icon';
-import { SheetButton } from '../../components/SheetButton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { layout } from '../../constants/theme';
+import { layout, space } from '../../constants/theme';
 import { useContributions, useOpen } from '../../navigation/AreasContext';
-import { useApprove, useReject } from '../../redux/endpoints/routing';
 import { useProfile } from '../../redux/session';
-import { useToast } from '../../redux/toast';
 import { joinParts } from '../../utils/joinParts';
 import { useFormat } from '../../utils/useFormat';
-import { APPROVAL_LOOKS } from './approvalLooks';
-
-const TYPE_TONES = { transfer: 'purple', discount: 'orange', order: 'blue' };
-
-function Decision({ approval: { id, type, leadName } }) {
-  const { t } = useTranslation();
-  const toast = useToast();
-  const [approve, reject] = [useApprove(), useReject()];
-  const typeName = t(`approvals.type.${type}`);
-  const announce = ({ status }) => toast(t(`approvals.news.${status}`, { type: typeName }));
-  const rejection = (close) => (
-    <ReasonSheet
-      title={t('approvals.reject')}
-      subtitle={joinParts(typeName, leadName)}
-      saveTitle={t('approvals.reject')}
-      onSave={(reason) => reject({ id, reason }).then(announce).then(close)}
-      onClose={close}
-    />
-  );
-  return (
-    <View style={layout.wrap}>
-      <SheetButton kind="danger" grow icon="close" title={t('approvals.reject')} sheet={rejection} />
-      <Button
-        kind="success"
-        grow
-        icon="checkmark"
-        title={t('approvals.approve')}
-        onPress={() => approve({ id }).then(announce)}
-      />
-    </View>
-  );
-}
+import { useIsWide } from '../../utils/useIsWide';
+import { APPROVAL_LOOKS, TYPE_TONES } from './approvalLooks';
+import { Decision } from './Decision';
 
 function Standing({ approval }) {
   const { t } = useTranslation();
@@ -65,26 +31,43 @@ export function ApprovalCard({ approval }) {
   const { t } = useTranslation();
   const open = useOpen();
   const { relative } = useFormat();
+  const isWide = useIsWide();
   const isAdmin = useProfile().role === 'admin';
   const { type, leadId, leadName, requesterName, storeName, createdAt } = approval;
   const Details = Object.assign({}, ...useContributions('approvalDetails'))[type];
 
-  return (
+  const heading = (
+    <Touchable style={layout.row} onPress={() => open('Lead', { id: leadId })}>
+      <View style={layout.grow}>
+        <Text variant="heading" lines={1}>
+          {leadName}
+        </Text>
+        <Text variant="caption">
+          {joinParts(t('approvals.askedBy', { requesterName, when: relative(createdAt) }), isAdmin && storeName)}
+        </Text>
+      </View>
+      <Badge text={t(`approvals.type.${type}`)} tone={TYPE_TONES[type]} />
+      <Icon name="chevron-forward" size={16} />
+    </Touchable>
+  );
+  const details = Details && <Details approval={approval} />;
+  const outcome = approval.canDecide ? <Decision approval={approval} /> : <Standing approval={approval} />;
+
+  return isWide ? (
+    <Card testID="approval" style={styles.halves}>
+      <View style={[layout.grow, layout.stack]}>
+        {heading}
+        {outcome}
+      </View>
+      <View style={[layout.grow, layout.stack]}>{details}</View>
+    </Card>
+  ) : (
     <Card testID="approval">
-      <Touchable style={layout.row} onPress={() => open('Lead', { id: leadId })}>
-        <View style={layout.grow}>
-          <Text variant="heading" lines={1}>
-            {leadName}
-          </Text>
-          <Text variant="caption">
-            {joinParts(t('approvals.askedBy', { requesterName, when: relative(createdAt) }), isAdmin && storeName)}
-          </Text>
-        </View>
-        <Badge text={t(`approvals.type.${type}`)} tone={TYPE_TONES[type]} />
-        <Icon name="chevron-forward" size={16} />
-      </Touchable>
-      {Details && <Details approval={approval} />}
-      {approval.canDecide ? <Decision approval={approval} /> : <Standing approval={approval} />}
+      {heading}
+      {details}
+      {outcome}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ halves: { flexDirection: 'row', gap: space.huge } });

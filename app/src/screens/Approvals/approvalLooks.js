@@ -4,3 +4,5 @@ export const APPROVAL_LOOKS = {
   rejected: { icon: 'close-circle', tone: 'red' },
   decided: { icon: 'checkmark-circle', tone: 'grey' },
 };
+
+export const TYPE_TONES = { transfer: 'purple', discount: 'orange', order: 'blue' };

@@ -1,19 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Empty, Loaded } from '../../components/QueryStates';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { Tiles } from '../../components/Tiles';
-import { layout, radius, space } from '../../constants/theme';
+import { radius } from '../../constants/theme';
 import { Contributions, useOpen } from '../../navigation/AreasContext';
 import { useHome } from '../../redux/endpoints/leads';
 import { useProfile } from '../../redux/session';
 import { useFormat } from '../../utils/useFormat';
-import { LeadRow } from '../Leads/LeadRow';
 import { OutboxStrip } from '../Offline/OutboxStrip';
-import { TaskRow } from '../Tasks/TaskRow';
+import { LeadSection, TaskSection } from './Sections';
 
 const VIEW_TONES = {
   cleansing: 'purple',
@@ -25,35 +23,28 @@ const VIEW_TONES = {
   inStores: 'teal',
 };
 
-function Section({ title, onSeeAll, children }) {
-  const { t } = useTranslation();
-  if (children.length === 0) return null;
-  return (
-    <>
-      <View style={[layout.row, styles.heading]}>
-        <Text variant="overline" role="heading" aria-level={2} style={layout.grow}>
-          {title}
-        </Text>
-        <Button kind="link" title={t('home.seeAll')} label={t('home.seeAllOf', { title })} onPress={onSeeAll} />
-      </View>
-      {children}
-    </>
-  );
-}
-
 function Today({ home }) {
   const { t } = useTranslation();
   const open = useOpen();
   const format = useFormat();
   const { role } = useProfile();
-  const { tasksDue: _tasksDue, ...leadCounts } = home.counts;
+  // A copy kept on the device by release 0.1.0 has no upcoming tasks.
+  const {
+    counts: { tasksDue, ...leadCounts },
+    upcomingTasks = [],
+  } = home;
   const openView = (view) => open(role === 'admin' ? 'Pool' : 'Leads', { view });
-  const tiles = Object.entries(leadCounts).map(([view, count]) => ({
-    label: t(`leads.view.${view}`),
+  const openTasks = (view) => open('Tasks', { view });
+  const tileOf = (label, count, tone, onPress) => ({
+    label,
     value: `${format.number(count)}${count >= home.countLimit ? '+' : ''}`,
-    tone: VIEW_TONES[view],
-    onPress: () => openView(view),
-  }));
+    tone: count > 0 ? tone : 'grey',
+    onPress,
+  });
+  const tiles = Object.entries(leadCounts).map(([view, count]) =>
+    tileOf(t(`leads.view.${view}`), count, VIEW_TONES[view], () => openView(view)),
+  );
+  if (role === 'consultant') tiles.push(tileOf(t('home.tasksDue'), tasksDue, 'orange', () => openTasks('today')));
   const isClear = home.tasks.length === 0 && Object.values(home.leads).every((leads) => leads.length === 0);
 
   return (
@@ -63,18 +54,11 @@ function Today({ home }) {
       </Card>
       <Contributions to="homePanels" home={home} />
       {Object.entries(home.leads).map(([view, leads]) => (
-        <Section key={view} title={t(`home.section.${view}`)} onSeeAll={() => openView(view)}>
-          {leads.map((lead) => (
-            <LeadRow key={lead.id} lead={lead} />
-          ))}
-        </Section>
+        <LeadSection key={view} title={t(`home.section.${view}`)} leads={leads} onSeeAll={() => openView(view)} />
       ))}
-      <Section title={t('home.section.tasks')} onSeeAll={() => open('Tasks', { view: 'today' })}>
-        {home.tasks.map((task) => (
-          <TaskRow key={task.id} task={task} />
-        ))}
-      </Section>
+      <TaskSection title={t('home.section.tasks')} tasks={home.tasks} onSeeAll={() => openTasks('today')} />
       {isClear && <Empty icon="checkmark-done-outline" title={t('home.clear')} hint={t('home.clearHint')} />}
+      <TaskSection title={t('home.section.upcoming')} tasks={upcomingTasks} onSeeAll={() => openTasks('upcoming')} />
     </>
   );
 }
@@ -102,4 +86,4 @@ export function HomeScreen() {
   );
 }
 
-const styles = StyleSheet.create({ heading: { marginVertical: -space.sm }, strip: { borderRadius: radius.control } });
+const styles = StyleSheet.create({ strip: { borderRadius: radius.control } });

@@ -1,35 +1,37 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../components/Badge';
-import { RowCard } from '../../components/Card';
 import { PagedList } from '../../components/PagedList';
 import { Empty } from '../../components/QueryStates';
 import { Screen } from '../../components/Screen';
 import { useContributions, useOpen } from '../../navigation/AreasContext';
 import { useMarkRead, useNotices } from '../../redux/endpoints/inbox';
+import { joinParts } from '../../utils/joinParts';
 import { useFormat } from '../../utils/useFormat';
+import { noticeColumns, NoticeRow } from './NoticeRow';
 
-/** Each area's `notices` maps its types to `(notice, { t, format }) => ({ icon, tone, title, details, open })`. */
-function NoticeRow({ notice, isNew }) {
+/**
+ * Gives the function that words a notice. Each area's `notices` maps its types to
+ * `(notice, { t, format }) => ({ icon, tone, title, details, open })`.
+ */
+function useWording(newIds) {
   const { t } = useTranslation();
   const format = useFormat();
-  const openScreen = useOpen();
-  const describe = Object.assign({}, ...useContributions('notices'))[notice.type];
-  const {
-    details = [],
-    open,
-    ...look
-  } = describe?.(notice, { t, format }) ?? { icon: 'notifications', title: t('inbox.other') };
-  const target = open ?? (notice.canOpenLead && ['Lead', { id: notice.leadId }]);
-  return (
-    <RowCard
-      {...look}
-      details={[notice.leadName, ...details, format.relative(notice.at)]}
-      aside={isNew && <Badge tone="blue" text={t('inbox.new')} />}
-      onPress={target ? () => openScreen(...target) : undefined}
-    />
-  );
+  const describers = Object.assign({}, ...useContributions('notices'));
+  return (notice) => {
+    const { id, type, leadId, leadName, canOpenLead, at } = notice;
+    const unknown = { icon: 'notifications', title: t('inbox.other') };
+    const { details = [], open, ...look } = describers[type]?.(notice, { t, format }) ?? unknown;
+    return {
+      ...look,
+      id,
+      leadName,
+      details: joinParts(...details),
+      when: format.relative(at),
+      isNew: newIds.includes(id),
+      target: open ?? (canOpenLead && ['Lead', { id: leadId }]),
+    };
+  };
 }
 
 /** Seeing the inbox reads it. Gives the ids that were new on this visit, which stay marked until it ends. */
@@ -50,12 +52,15 @@ function useReadOnSight({ items, isSuccess }) {
 export function InboxScreen() {
   const { t } = useTranslation();
   const notices = useNotices();
-  const newIds = useReadOnSight(notices);
+  const open = useOpen();
+  const word = useWording(useReadOnSight(notices));
   return (
     <Screen title={t('screens.Inbox')}>
       <PagedList
-        query={notices}
-        row={(notice) => <NoticeRow notice={notice} isNew={newIds.includes(notice.id)} />}
+        query={{ ...notices, items: notices.items.map(word) }}
+        columns={noticeColumns(t)}
+        pressOf={({ target }) => (target ? () => open(...target) : undefined)}
+        row={(notice, onPress) => <NoticeRow notice={notice} onPress={onPress} />}
         empty={<Empty icon="notifications-outline" title={t('inbox.empty')} hint={t('inbox.emptyHint')} />}
       />
     </Screen>

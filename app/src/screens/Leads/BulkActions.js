@@ -1,12 +1,15 @@
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { Fact } from '../../components/Card';
 import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
 import { translateMessage } from '../../lib/i18n';
 import { useContributions } from '../../navigation/AreasContext';
 import { useProfile } from '../../redux/session';
 import { useToast } from '../../redux/toast';
+
+const REFUSALS_SHOWN = 50;
 
 /**
  * A button for each of the areas' `bulkActions` that suits any of the leads. An action is
@@ -25,7 +28,8 @@ export function BulkActions({ leads, onDone }) {
 
   function finish({ results }) {
     setChosen(null);
-    if (results.some(({ ok }) => !ok)) return setReport(results);
+    const refused = results.filter(({ ok }) => !ok);
+    if (refused.length > 0) return setReport({ refused, count: results.length });
     toast(t(`bulk.${chosen.name}.done`, { count: results.length }));
     onDone?.();
   }
@@ -51,17 +55,18 @@ export function BulkActions({ leads, onDone }) {
       {chosen && <chosen.Sheet leads={leads} onDone={finish} onClose={() => setChosen(null)} />}
       {report && (
         <Sheet
-          title={t('bulk.report', { done: report.filter(({ ok }) => ok).length, count: report.length })}
+          title={t('bulk.report', { done: report.count - report.refused.length, count: report.count })}
           onClose={closeReport}
         >
-          {report.map(({ leadId, ok, message }) => (
-            <Fact
-              key={leadId}
-              label={leads.find(({ id }) => id === leadId)?.name}
-              value={ok ? t('common.done') : translateMessage(message)}
-              tone={ok ? 'green' : 'red'}
-            />
+          {report.refused.slice(0, REFUSALS_SHOWN).map(({ leadId, message }) => (
+            <View key={leadId}>
+              <Text variant="strong">{leads.find(({ id }) => id === leadId)?.name}</Text>
+              <Text tone="red">{translateMessage(message)}</Text>
+            </View>
           ))}
+          {report.refused.length > REFUSALS_SHOWN && (
+            <Text variant="caption">{t('bulk.moreRefused', { count: report.refused.length - REFUSALS_SHOWN })}</Text>
+          )}
         </Sheet>
       )}
     </>

@@ -6,7 +6,7 @@ import { useFollowUpForm } from '../../redux/followUpForm';
 import { useToast } from '../../redux/toast';
 
 /** Opens the dialer, with the log sheet waiting behind it. A customer who asked not to be called gets a warning instead. */
-export function CallButton({ lead, titled }) {
+export function CallButton({ lead, titled, large }) {
   const { t } = useTranslation();
   const toast = useToast();
   const openFollowUp = useFollowUpForm();
@@ -22,6 +22,7 @@ export function CallButton({ lead, titled }) {
     openURL(`tel:${lead.phone}`).catch(() => toast(t('leads.noDialer'), 'red'));
   }
   const label = t('leads.callName', lead);
-  if (titled) return <Button kind="success" large icon="call" title={t('leads.call')} label={label} onPress={call} />;
+  if (titled)
+    return <Button kind="success" large={large} icon="call" title={t('leads.call')} label={label} onPress={call} />;
   return <IconButton icon="call" tone="green" label={label} onPress={call} />;
 }

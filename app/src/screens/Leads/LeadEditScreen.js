@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LEAD_FIELDS } from '../../../../domain/schemas/leads';
-import { Loaded } from '../../components/QueryStates';
-import { Screen } from '../../components/Screen';
+import { WhenLoaded } from '../../components/form/FormScreen';
+import { TextField } from '../../components/form/TextFields';
 import { randomId } from '../../lib/randomId';
 import { useOutbox } from '../../redux/outbox';
 import { useSaveChange } from '../Offline/useSaveChange';
@@ -35,7 +35,11 @@ function LeadEditor({ lead, parked }) {
       navigation.goBack();
     },
   });
-  return <LeadFormScreen form={form} title={t('screens.LeadEdit')} subtitle={start.name} hasRegion />;
+  return (
+    <LeadFormScreen form={form} title={t('screens.LeadEdit')} subtitle={start.name}>
+      <TextField form={form} name="region" label={t('leads.field.region')} />
+    </LeadFormScreen>
+  );
 }
 
 /** With `entryId` it corrects an edit that the server refused. */
@@ -43,10 +47,9 @@ export function LeadEditScreen({ route: { params } }) {
   const { t } = useTranslation();
   const query = useLeadAsEdited(params.id);
   const parked = useOutbox().find(({ id }) => id === params.entryId);
-  if (query.data) return <LeadEditor lead={query.data} parked={parked} />;
   return (
-    <Screen title={t('screens.LeadEdit')} scroll>
-      <Loaded query={query} />
-    </Screen>
+    <WhenLoaded title={t('screens.LeadEdit')} queries={[query]}>
+      {() => <LeadEditor lead={query.data} parked={parked} />}
+    </WhenLoaded>
   );
 }

@@ -2,9 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OTHER_PHONES_LIMIT } from '../../../../domain/schemas/leads';
 import { Button } from '../../components/Button';
+import { PickerField } from '../../components/form/ChoiceFields';
+import { TextField } from '../../components/form/TextFields';
+import { optionsOf } from '../../components/Picker';
 import { CAN_PICK_CONTACT, pickContact } from '../../lib/pickContact';
 import { randomId } from '../../lib/randomId';
+import { useStores } from '../../redux/endpoints/accounts';
 import { useOutbox } from '../../redux/outbox';
+import { useProfile } from '../../redux/session';
 import { useSaveChange } from '../Offline/useSaveChange';
 import { LeadFormScreen } from './LeadFormScreen';
 import { useLeadForm } from './useLeadForm';
@@ -14,6 +19,8 @@ const BLANK = {
   phone: '',
   otherPhones: [],
   sourceId: null,
+  storeId: null,
+  region: '',
   model: '',
   budget: null,
   email: '',
@@ -21,9 +28,28 @@ const BLANK = {
   tags: [],
 };
 
+/** An admin's lead goes to the store that they choose, or to the pool, whose rules need its region. */
+function Destination({ form }) {
+  const { t } = useTranslation();
+  const options = optionsOf(useStores().items.filter(({ active }) => active));
+  return (
+    <>
+      <PickerField
+        form={form}
+        name="storeId"
+        label={t('leads.field.store')}
+        options={options}
+        noneLabel={t('leads.entry.toPool')}
+      />
+      <TextField form={form} name="region" label={t('leads.field.region')} hint={t('leads.entry.regionHint')} />
+    </>
+  );
+}
+
 /** With `entryId` it corrects an entry that the server refused. */
 export function LeadEntryScreen({ navigation, route }) {
   const { t } = useTranslation();
+  const { role } = useProfile();
   const saveChange = useSaveChange('lead');
   const parked = useOutbox().find(({ id }) => id === route.params?.entryId);
   const [id] = useState(() => parked?.id ?? randomId());
@@ -51,5 +77,9 @@ export function LeadEntryScreen({ navigation, route }) {
   const actions = CAN_PICK_CONTACT && (
     <Button kind="outline" icon="person-circle-outline" title={t('leads.entry.contacts')} onPress={importContact} />
   );
-  return <LeadFormScreen form={form} title={t('screens.LeadEntry')} actions={actions} />;
+  return (
+    <LeadFormScreen form={form} title={t('screens.LeadEntry')} actions={actions}>
+      {role === 'admin' && <Destination form={form} />}
+    </LeadFormScreen>
+  );
 }

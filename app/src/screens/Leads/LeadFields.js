@@ -49,7 +49,8 @@ function OtherPhones({ form }) {
   );
 }
 
-export function LeadFields({ form, hasRegion }) {
+/** `children` are the fields that decide where the lead goes. */
+export function LeadFields({ form, children }) {
   const { t } = useTranslation();
   const isOffered = ({ id, active }) => active || id === form.getValues('sourceId');
   return (
@@ -67,6 +68,7 @@ export function LeadFields({ form, hasRegion }) {
       <Loaded query={useSources()}>
         {(sources) => <SourceField form={form} sources={sources.filter(isOffered)} />}
       </Loaded>
+      {children}
       <TextField form={form} name="model" label={t('leads.field.model')} />
       <NumberField form={form} name="budget" label={t('leads.field.budget')} />
       <TextField
@@ -79,7 +81,6 @@ export function LeadFields({ form, hasRegion }) {
       />
       <TextField form={form} name="notes" label={t('leads.field.notes')} hint={t('leads.entry.notesHint')} multiline />
       <TagsField form={form} />
-      {hasRegion && <TextField form={form} name="region" label={t('leads.field.region')} />}
       <OtherPhones form={form} />
     </>
   );

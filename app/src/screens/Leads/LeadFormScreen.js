@@ -1,27 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { ErrorBanner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { LeaveGuard } from '../../components/form/DiscardQuestion';
-import { Screen } from '../../components/Screen';
+import { FormScreen } from '../../components/form/FormScreen';
 import { DuplicateOffer } from './DuplicateOffer';
 import { LeadFields } from './LeadFields';
 
-export function LeadFormScreen({ form, hasRegion, ...props }) {
+/** A duplicate is answered with the existing lead, in place of an error. Children are further fields. */
+export function LeadFormScreen({ form, children, ...props }) {
   const { t } = useTranslation();
-  const footer = (
-    <>
-      {form.failure?.code === 'duplicate_lead' ? (
-        <DuplicateOffer duplicate={form.failure} />
-      ) : (
-        <ErrorBanner error={form.failure} />
-      )}
-      <Button large title={t('leads.entry.save')} onPress={form.submit} />
-    </>
-  );
+  const duplicate = form.failure?.code === 'duplicate_lead' && form.failure;
   return (
-    <Screen footer={footer} scroll {...props}>
-      <LeadFields form={form} hasRegion={hasRegion} />
-      <LeaveGuard form={form} />
-    </Screen>
+    <FormScreen
+      form={duplicate ? { ...form, failure: null } : form}
+      summary={duplicate && <DuplicateOffer duplicate={duplicate} />}
+      saveTitle={t('leads.entry.save')}
+      {...props}
+    >
+      <LeadFields form={form}>{children}</LeadFields>
+    </FormScreen>
   );
 }

@@ -13,15 +13,14 @@ import { useOpen } from '../../navigation/AreasContext';
 import { useLeads } from '../../redux/endpoints/leads';
 import { useOutbox } from '../../redux/outbox';
 import { useProfile } from '../../redux/session';
-import { useIsWide } from '../../utils/useIsWide';
-import { useSelection } from '../../utils/useSelection';
 import { OutboxStrip } from '../Offline/OutboxStrip';
 import { UnsentCard } from '../Offline/UnsentCard';
 import { BulkActions } from './BulkActions';
 import { ActiveFilters, FILTER_NAMES, FilterSheet } from './LeadFilters';
 import { LeadRow } from './LeadRow';
-import { LeadTableHead, LeadTableRow } from './LeadTable';
+import { LeadTableRow, useLeadColumns } from './LeadTable';
 import { searchSavedLeads } from './savedLeads';
+import { useLeadSelection } from './useLeadSelection';
 
 // Scrolling draws only the rows that enter. Each load redraws the others through `asOf`, so their times move on.
 const [CardRow, TableRow] = [memo(LeadRow), memo(LeadTableRow)];
@@ -39,10 +38,10 @@ export function LeadListScreen({ title, views }) {
   const { t } = useTranslation();
   const open = useOpen();
   const navigation = useNavigation();
-  const isWide = useIsWide();
+  const columns = useLeadColumns();
   const { view = views[0], ...filters } = useRoute().params ?? {};
   const leads = useLeadList(view, filters);
-  const selection = useSelection();
+  const selection = useLeadSelection(view);
   const { role } = useProfile();
   const [isFiltering, setFiltering] = useState(false);
   const filterCount = FILTER_NAMES.filter((name) => filters[name]).length;
@@ -52,7 +51,7 @@ export function LeadListScreen({ title, views }) {
 
   const narrow = (params) => navigation.setParams(params);
   const add = <Button icon="add" title={t('common.add')} onPress={() => open('LeadEntry')} />;
-  const Row = isWide ? TableRow : CardRow;
+  const rowProps = { asOf: leads.fulfilledTimeStamp, selection: role === 'consultant' ? undefined : selection };
   const count =
     leads.data && t(leads.hasNextPage ? 'leads.countAndMore' : 'leads.count', { count: leads.items.length });
   const empty = isEverything ? (
@@ -60,7 +59,11 @@ export function LeadListScreen({ title, views }) {
       {add}
     </Empty>
   ) : (
-    <Empty icon="search-outline" title={t(isFiltered ? 'leads.noMatch' : 'leads.noneInView')} />
+    <Empty
+      icon={isFiltered ? 'search-outline' : 'checkmark-done-outline'}
+      title={t(isFiltered ? 'leads.noMatch' : 'leads.noneInView')}
+      hint={t(isFiltered ? 'leads.noMatchHint' : `leads.viewHint.${view}`)}
+    />
   );
   const selectionActions = (
     <>
@@ -97,19 +100,17 @@ export function LeadListScreen({ title, views }) {
         />
       </SearchBar>
       {filterCount > 0 && <ActiveFilters filters={filters} onChange={narrow} />}
-      {isWide && leads.items.length > 0 && <LeadTableHead />}
       <PagedList
         query={leads}
-        dense={isWide}
+        columns={columns}
         header={
           unsent.length > 0 &&
           unsent.map((entry) => (
             <UnsentCard key={entry.id} entry={entry} onPress={() => open('Lead', { id: entry.id })} />
           ))
         }
-        row={(lead) => (
-          <Row lead={lead} asOf={leads.fulfilledTimeStamp} selection={role === 'consultant' ? undefined : selection} />
-        )}
+        row={(lead) => <CardRow lead={lead} {...rowProps} />}
+        tableRow={(lead) => <TableRow lead={lead} columns={columns} {...rowProps} />}
         empty={unsent.length > 0 ? null : empty}
       />
       {isFiltering && <FilterSheet filters={filters} onChange={narrow} onClose={() => setFiltering(false)} />}

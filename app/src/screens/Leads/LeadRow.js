@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
@@ -9,32 +8,24 @@ import { joinParts } from '../../utils/joinParts';
 import { CallButton } from './CallButton';
 import { LeadBadges } from './LeadBadges';
 import { SwipeActions } from './SwipeActions';
+import { TickBox } from './TickBox';
 import { useLeadRow } from './useLeadRow';
 
-/** The lead's initials, which are its tick box where there is a `selection`. */
-export function LeadAvatar({ lead, selection, size }) {
-  const { t } = useTranslation();
-  if (!selection) return <Avatar name={lead.name} size={size} />;
-  const isTicked = selection.has(lead);
-  return (
-    <Touchable
-      role="checkbox"
-      aria-checked={isTicked}
-      label={t('leads.select', lead)}
-      onPress={() => selection.toggle(lead)}
-    >
-      <Avatar name={lead.name} size={size} ticked={isTicked} />
-    </Touchable>
-  );
-}
-
+/** Where there is a `selection`, the lead's initials are its tick box. */
 export function LeadRow({ lead, selection }) {
   const { standing, holder, isTicked, presses } = useLeadRow(lead, selection);
+  const avatar = <Avatar name={lead.name} ticked={isTicked} />;
   return (
     <SwipeActions lead={lead} enabled={!selection?.isActive}>
       {(isSwiping) => (
         <Card style={[styles.card, isTicked && styles.ticked]} testID="lead-row">
-          <LeadAvatar lead={lead} selection={selection} />
+          {selection ? (
+            <TickBox lead={lead} selection={selection}>
+              {avatar}
+            </TickBox>
+          ) : (
+            avatar
+          )}
           <Touchable style={[layout.grow, layout.tight]} {...(!isSwiping && presses)}>
             <Text variant="heading" lines={1}>
               {lead.name}

@@ -5,11 +5,14 @@ import { Badge } from '../../components/Badge';
 import { Card, Fact } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { layout } from '../../constants/theme';
+import { joinParts } from '../../utils/joinParts';
 import { useFormat } from '../../utils/useFormat';
+import { describeRatingRule, signed } from '../Rules/wording';
 import { LeadBadges } from './LeadBadges';
 import { useStanding } from './useStanding';
 
-export function LeadSummary({ lead, children }) {
+/** `lastNoted` is the timeline's latest follow-up with a note. */
+export function LeadSummary({ lead, lastNoted }) {
   const { t } = useTranslation();
   const format = useFormat();
   const standing = useStanding(lead);
@@ -32,7 +35,14 @@ export function LeadSummary({ lead, children }) {
           <Fact label={t('leads.field.missesLeft')} value={Math.max(1, lead.maxMisses - lead.misses)} />
         </>
       )}
-      <View style={layout.wrap}>{children}</View>
+      {lastNoted && (
+        <View>
+          <Text variant="caption">
+            {joinParts(t(`timeline.followedUp.${lastNoted.data.kind}`), format.relative(lastNoted.at))}
+          </Text>
+          <Text lines={3}>{lastNoted.data.note}</Text>
+        </View>
+      )}
     </Card>
   );
 }
@@ -70,17 +80,11 @@ export function LeadFacts({ lead }) {
 
 export function ScoreBreakdown({ lead }) {
   const { t } = useTranslation();
-  const labelOf = ({ source, field, condition }) =>
-    source ? t('leads.scoreSource', { source }) : `${t(`leads.field.${field}`)} ${condition}`;
+  const labelOf = (part) => (part.source ? t('leads.scoreSource', part) : describeRatingRule(part, t));
   return (
     <Card title={t('leads.whyThisScore')}>
       {lead.scoreParts.map((part, index) => (
-        <Fact
-          key={index}
-          label={labelOf(part)}
-          value={`${part.points < 0 ? '' : '+'}${part.points}`}
-          tone={part.points < 0 ? 'red' : 'green'}
-        />
+        <Fact key={index} label={labelOf(part)} value={signed(part.points)} tone={part.points < 0 ? 'red' : 'green'} />
       ))}
       <Fact label={t('leads.scoreTotal')} value={t('leads.ratingAndScore', lead)} strong />
     </Card>

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { createTagger } from '../../../../domain/tags';
@@ -6,14 +6,16 @@ import { Chip, ChipRow } from '../../components/Chips';
 import { Field } from '../../components/form/Field';
 import { useProfile } from '../../redux/session';
 
-/** The accepted tags, each removable, then the ones that the notes suggest. */
+/** The accepted tags, each removable, then the ones that the notes suggest, then on request all the others. */
 export function TagsField({ form }) {
   const { t } = useTranslation();
   const { tagKeywords } = useProfile().settings;
   const findTags = useMemo(() => createTagger(tagKeywords), [tagKeywords]);
   const [notes, tags] = useWatch({ control: form.control, name: ['notes', 'tags'] });
+  const [showsAll, setShowsAll] = useState(false);
   const suggested = findTags(notes).filter((tag) => !tags.includes(tag));
-  if (tags.length + suggested.length === 0) return null;
+  const others = tagKeywords.map(({ tag }) => tag).filter((tag) => ![...tags, ...suggested].includes(tag));
+  if (tags.length + suggested.length + others.length === 0) return null;
 
   return (
     <Field
@@ -34,7 +36,7 @@ export function TagsField({ form }) {
               onPress={() => onChange(tags.filter((other) => other !== tag))}
             />
           ))}
-          {suggested.map((tag) => (
+          {[...suggested, ...(showsAll ? others : [])].map((tag) => (
             <Chip
               key={tag}
               text={tag}
@@ -43,6 +45,9 @@ export function TagsField({ form }) {
               onPress={() => onChange([...tags, tag])}
             />
           ))}
+          {!showsAll && others.length > 0 && (
+            <Chip text={t('leads.entry.allTags')} icon="chevron-down" onPress={() => setShowsAll(true)} />
+          )}
         </ChipRow>
       )}
     </Field>

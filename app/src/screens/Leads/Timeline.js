@@ -7,7 +7,6 @@ import { Loaded } from '../../components/QueryStates';
 import { Text } from '../../components/Text';
 import { colors, layout, space } from '../../constants/theme';
 import { useContributions } from '../../navigation/AreasContext';
-import { useTimeline } from '../../redux/endpoints/leads';
 import { joinParts } from '../../utils/joinParts';
 import { useFormat } from '../../utils/useFormat';
 
@@ -43,9 +42,8 @@ function Entry({ event, describe, isLast }) {
 }
 
 /** Each area's `timeline` maps its event types to `(event, { t, format }) => ({ icon, tone, title, details })`. */
-export function Timeline({ leadId }) {
+export function Timeline({ query }) {
   const { t } = useTranslation();
-  const query = useTimeline({ id: leadId });
   const describers = Object.assign({}, ...useContributions('timeline'));
   const events = query.items.filter(({ type }) => type in describers);
   return (

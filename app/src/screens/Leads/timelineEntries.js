@@ -89,7 +89,7 @@ export const LEAD_TIMELINE = {
     icon: 'navigate',
     tone: 'teal',
     title: t('timeline.dispatched', { storeName }),
-    details: whyThisStore(data, t),
+    details: data.returned ? [t('timeline.returned')] : whyThisStore(data, t),
   }),
   'lead.unmatched': ({ data }, { t }) => ({
     icon: 'hourglass',

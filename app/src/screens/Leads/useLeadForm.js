@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { toE164 } from '../../../../domain/phone';
 import { text } from '../../../../domain/schemas/fields';
-import { leadFieldsSchema, PHONE_HINT } from '../../../../domain/schemas/leads';
+import { leadEntrySchema, leadFieldsSchema, PHONE_HINT } from '../../../../domain/schemas/leads';
 import { useSaveForm } from '../../components/form/useSaveForm';
 import { useProfile } from '../../redux/session';
 
@@ -12,6 +12,7 @@ export function useLeadForm({ needsPhone = true, ...options }) {
     const checked = (field) => field.refine((typed) => typed === '' || toE164(typed, country) !== null, PHONE_HINT);
     return leadFieldsSchema.extend({
       phone: checked(needsPhone ? leadFieldsSchema.shape.phone : text(50)),
+      storeId: leadEntrySchema.shape.storeId,
       otherPhones: checked(text(50))
         .array()
         .transform((phones) => phones.filter(Boolean)),

@@ -1,20 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { isOpen } from '../../../../domain/lifecycle';
+import { joinParts } from '../../utils/joinParts';
 import { useFormat } from '../../utils/useFormat';
+
+const hasPassed = (time) => Boolean(time) && new Date(time) <= new Date();
 
 /** What the lead is waiting for, as `{ text, tone }`: its deadline in a store, its reason and age in the pool. */
 export function useStanding(lead) {
   const { t } = useTranslation();
   const { relative } = useFormat();
   const dueAt = lead.overdueSince ?? lead.nextFollowUpAt;
-  if (dueAt) {
-    const isOverdue = Boolean(lead.overdueSince) || new Date(dueAt) <= new Date();
-    return {
-      text: t(isOverdue ? 'leads.overdue' : 'leads.due', { when: relative(dueAt) }),
-      tone: isOverdue ? 'red' : 'grey',
-    };
-  }
-  if (!isOpen(lead)) return { text: lead.lostReason ?? relative(lead.statusSince), tone: 'grey' };
+  if (lead.overdueSince || hasPassed(dueAt))
+    return { text: t('leads.overdue', { when: relative(dueAt) }), tone: 'red' };
+  const when = relative(lead.statusSince);
+  if (hasPassed(lead.untouchedAt)) return { text: t('leads.untouched'), tone: 'orange' };
+  if (dueAt) return { text: t('leads.due', { when: relative(dueAt) }), tone: 'grey' };
+  if (!isOpen(lead))
+    return { text: joinParts(t(`leads.closed.${lead.status}`, { when }), lead.lostReason), tone: 'grey' };
   const reason = t(`leads.poolReason.${lead.poolReason ?? lead.status}`);
-  return { text: `${reason} · ${relative(lead.statusSince)}`, tone: lead.status === 'cleansing' ? 'grey' : 'orange' };
+  return { text: joinParts(reason, when), tone: lead.status === 'cleansing' ? 'grey' : 'orange' };
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { LeadListScreen } from '../Leads/LeadListScreen';
 
-const VIEWS = ['cleansing', 'unmatched', 'recalled', 'inStores'];
+const VIEWS = ['pool', 'cleansing', 'unmatched', 'recalled', 'inStores'];
 
 export function PoolScreen() {
   const { t } = useTranslation();

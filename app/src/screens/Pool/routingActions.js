@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { isOfferedReturn } from '../../../../domain/dispatch';
 import { CALL_RESULTS, canMove, isOpenInStore } from '../../../../domain/lifecycle';
 import { ADMINS, MANAGEMENT } from '../../../../domain/roles';
@@ -6,13 +7,28 @@ import { ReasonSheet } from '../../components/form/ReasonSheet';
 import { ConfirmSheet } from '../../components/Sheet';
 import { useAllUsers, useStores } from '../../redux/endpoints/accounts';
 import { useAssignLeads, useCleanseLeads, useDispatchLeads, useRecallLeads } from '../../redux/endpoints/leads';
-import { useReturnLeads } from '../../redux/endpoints/routing';
+import { useReturnLeads, useTeam } from '../../redux/endpoints/routing';
+import { joinParts } from '../../utils/joinParts';
 import { useBulkAction } from './useBulkAction';
 
 function AssignSheet(props) {
   const { t, run, sheet } = useBulkAction('assign', useAssignLeads(), props);
-  const staff = useAllUsers({ storeId: props.leads.find(isOpenInStore)?.storeId, active: true });
-  const options = staff.items.map(({ id, name, role }) => ({ value: id, label: name, detail: t(`roles.${role}`) }));
+  const [storeId] = useState(props.leads.find(isOpenInStore)?.storeId);
+  const staff = useAllUsers({ storeId, active: true });
+  const team = useTeam({ id: storeId }).data?.members ?? [];
+
+  function optionOf({ id, name, role }) {
+    const member = team.find((each) => each.id === id);
+    const detail = member
+      ? joinParts(
+          t('team.workload', member),
+          member.suspended ? t('staff.suspended') : !member.availableToday && t('team.away'),
+        )
+      : t(`roles.${role}`);
+    return { value: id, label: name, detail };
+  }
+  const consultantsFirst = [...staff.items].sort((a, b) => a.role.localeCompare(b.role));
+  const options = consultantsFirst.map(optionOf);
   return <ChoiceSheet {...sheet} query={staff} options={options} onChoose={(ownerId) => run({ ownerId })} />;
 }
 

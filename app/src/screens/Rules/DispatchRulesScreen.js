@@ -10,6 +10,7 @@ import { TextField } from '../../components/form/TextFields';
 import { optionsOf } from '../../components/Picker';
 import { RecordListScreen } from '../../components/RecordListScreen';
 import { SearchBar } from '../../components/SearchBar';
+import { Text } from '../../components/Text';
 import { useStores } from '../../redux/endpoints/accounts';
 import { useSources } from '../../redux/endpoints/leads';
 import { DISPATCH_RULE_EDITS, useDispatchRules } from '../../redux/endpoints/rules';
@@ -84,19 +85,42 @@ export function DispatchRulesScreen() {
     (rule) => `${storesById.get(rule.storeId)?.name} ${describeMatch(rule, sources, t)}`,
   );
 
+  const numberOf = (rule) => <Badge text={t('rules.dispatch.edit', { number: rules.indexOf(rule) + 1 })} />;
+  function problemOf(rule) {
+    const hidden = unreachable.find(({ id }) => id === rule.id);
+    return hidden && describeUnreachable(hidden, t);
+  }
+  const columns = [
+    { title: t('rules.field.number'), flex: 2, cell: numberOf },
+    { title: t('rules.dispatch.takes'), flex: 4, cell: (rule) => describeMatch(rule, sources, t) },
+    {
+      title: t('rules.field.storeId'),
+      flex: 4,
+      cell: ({ storeId }) => [nameIn(stores, storeId), storeLimit(storesById.get(storeId), t)],
+    },
+    unreachable.length > 0 && {
+      flex: 5,
+      cell: (rule) => (
+        <Text variant="caption" tone="orange">
+          {problemOf(rule)}
+        </Text>
+      ),
+    },
+  ];
+
   function row(rule, edit) {
     const store = storesById.get(rule.storeId);
-    const hidden = unreachable.find(({ id }) => id === rule.id);
+    const problem = problemOf(rule);
     return (
       <RowCard
         icon="navigate-outline"
         tone="teal"
         title={store?.name}
         details={[describeMatch(rule, sources, t), storeLimit(store, t)]}
-        aside={<Badge text={t('rules.dispatch.edit', { number: rules.indexOf(rule) + 1 })} />}
+        aside={numberOf(rule)}
         onPress={edit}
       >
-        {hidden && <Banner tone="orange" icon="warning-outline" text={describeUnreachable(hidden, t)} />}
+        {problem && <Banner tone="orange" icon="warning-outline" text={problem} />}
       </RowCard>
     );
   }
@@ -118,6 +142,7 @@ export function DispatchRulesScreen() {
         <DispatchRuleSheet rule={rule} rules={rules} stores={stores} sources={sources} onClose={close} />
       )}
       row={row}
+      columns={columns}
     />
   );
 }

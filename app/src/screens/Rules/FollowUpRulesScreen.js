@@ -6,7 +6,8 @@ import { NumberField } from '../../components/form/TextFields';
 import { useSaveForm } from '../../components/form/useSaveForm';
 import { RecordListScreen } from '../../components/RecordListScreen';
 import { RATING_TONES } from '../../constants/leadLooks';
-import { useChangeFollowUpRule, useFollowUpRules } from '../../redux/endpoints/rules';
+import { useIntervals } from '../../redux/endpoints/leads';
+import { useChangeFollowUpRule } from '../../redux/endpoints/rules';
 import { RescoringProgress } from './RescoringProgress';
 
 function FollowUpRuleSheet({ rule, onClose }) {
@@ -37,7 +38,7 @@ export function FollowUpRulesScreen() {
   return (
     <RecordListScreen
       title={t('screens.FollowUpRules')}
-      query={useFollowUpRules()}
+      query={useIntervals()}
       canAdd={false}
       header={<RescoringProgress />}
       editor={(rule, close) => <FollowUpRuleSheet rule={rule} onClose={close} />}

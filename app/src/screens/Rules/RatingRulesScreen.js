@@ -95,6 +95,17 @@ function RatingRuleFields({ form }) {
 export function RatingRulesScreen() {
   const { t } = useTranslation();
   const conversion = useConversion();
+  const conversionOf = (rule) =>
+    describeConversion(
+      conversion.data?.rules.find(({ id }) => id === rule.id),
+      t,
+    );
+  const pointsOf = ({ points }) => <Badge text={signed(points)} tone={points < 0 ? 'red' : 'green'} />;
+  const columns = [
+    { title: t('rules.field.condition'), flex: 4, cell: (rule) => describeRatingRule(rule, t) },
+    { title: t('rules.conversion.column'), flex: 3, cell: conversionOf },
+    { title: t('rules.field.points'), right: true, cell: pointsOf },
+  ];
   const editor = ({ id, field = 'budget', condition, points = 10 }, close) => (
     <RuleSheet
       kind={KIND}
@@ -120,16 +131,12 @@ export function RatingRulesScreen() {
       }
       empty={{ icon: 'speedometer-outline', title: t('rules.ratings.none'), hint: t('rules.ratings.noneHint') }}
       editor={editor}
+      columns={columns}
       row={(rule, edit) => (
         <RowCard
           title={describeRatingRule(rule, t)}
-          details={[
-            describeConversion(
-              conversion.data?.rules.find(({ id }) => id === rule.id),
-              t,
-            ),
-          ]}
-          aside={<Badge text={signed(rule.points)} tone={rule.points < 0 ? 'red' : 'green'} />}
+          details={[conversionOf(rule)]}
+          aside={pointsOf(rule)}
           onPress={edit}
         />
       )}

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowCard } from '../../components/Card';
 import { PagedList } from '../../components/PagedList';
@@ -54,36 +53,46 @@ function describeField(field, before, after, context) {
   return t('rules.history.change', { field: t([`rules.field.${field}`, `locale.${field}`, field]), from, to });
 }
 
-function ChangeRow({ change: { table, before, after, actorName, at }, context }) {
-  const { t } = context;
-  const { dateTime } = useFormat();
+/** A change in words, as `{ id, title, kind, who, when, lines }`. */
+function describeChange({ id, table, before, after, actorName, at }, context) {
+  const { t, format } = context;
   const action = before && after ? 'changed' : after ? 'added' : 'removed';
   const fields = action === 'changed' ? Object.keys(after).filter((field) => differs(before[field], after[field])) : [];
+  return {
+    id,
+    title: TITLES[table](after ?? before, context),
+    kind: t(`rules.history.table.${table}`),
+    who: t(`rules.history.${action}`, { actorName }),
+    when: format.dateTime(at),
+    lines: fields.map((field) => describeField(field, before[field], after[field], context)).join('\n'),
+  };
+}
+
+function ChangeRow({ change: { title, kind, who, when, lines } }) {
   return (
-    <RowCard
-      title={TITLES[table](after ?? before, context)}
-      details={[
-        joinParts(t(`rules.history.table.${table}`), t(`rules.history.${action}`, { actorName }), dateTime(at)),
-      ]}
-    >
-      {fields.map((field) => (
-        <Text key={field}>{describeField(field, before[field], after[field], context)}</Text>
-      ))}
+    <RowCard title={title} details={[joinParts(kind, who, when)]}>
+      {Boolean(lines) && <Text>{lines}</Text>}
     </RowCard>
   );
 }
 
-export function RuleChangesScreen() {
+export function RuleChangesScreen({ route, navigation }) {
   const { t } = useTranslation();
-  const [table, setTable] = useState('all');
-  const context = { t, stores: useStores().items, sources: useSources().items };
+  const table = route.params?.table ?? 'all';
+  const changes = useRuleChanges(table === 'all' ? {} : { table });
+  const context = { t, format: useFormat(), stores: useStores().items, sources: useSources().items };
   const tabs = ['all', ...Object.keys(TITLES)].map((value) => ({ value, label: t(`rules.history.table.${value}`) }));
   return (
     <Screen title={t('screens.RuleChanges')}>
-      <Tabs options={tabs} value={table} onChange={setTable} />
+      <Tabs options={tabs} value={table} onChange={(value) => navigation.setParams({ table: value })} />
       <PagedList
-        query={useRuleChanges(table === 'all' ? {} : { table })}
-        row={(change) => <ChangeRow change={change} context={context} />}
+        query={{ ...changes, items: changes.items.map((change) => describeChange(change, context)) }}
+        columns={[
+          { title: t('rules.history.record'), flex: 3, cell: ({ title, kind }) => [title, kind] },
+          { title: t('rules.history.difference'), flex: 4, cell: ({ lines }) => <Text>{lines}</Text> },
+          { title: t('rules.history.who'), flex: 3, cell: ({ who, when }) => [who, when] },
+        ]}
+        row={(change) => <ChangeRow change={change} />}
         empty={<Empty icon="time-outline" title={t('rules.history.none')} />}
       />
     </Screen>

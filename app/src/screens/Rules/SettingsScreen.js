@@ -1,15 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { settingsSchema } from '../../../../domain/schemas/settings';
-import { ErrorBanner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ToggleField } from '../../components/form/ChoiceFields';
-import { LeaveGuard } from '../../components/form/DiscardQuestion';
+import { FormScreen } from '../../components/form/FormScreen';
 import { HoursField } from '../../components/form/HoursField';
 import { LocaleFields } from '../../components/form/LocaleFields';
 import { NumberField } from '../../components/form/TextFields';
 import { useSaveForm } from '../../components/form/useSaveForm';
-import { Screen } from '../../components/Screen';
 import { useChangeSettings } from '../../redux/endpoints/rules';
 import { useProfile } from '../../redux/session';
 import { useToast } from '../../redux/toast';
@@ -33,15 +30,9 @@ export function SettingsScreen() {
     },
   });
   const field = (name) => ({ form, name, label: t(`rules.field.${name}`), hint: t(`rules.hint.${name}`) });
-  const footer = (
-    <>
-      <ErrorBanner error={form.failure} />
-      <Button large title={t('common.save')} onPress={form.submit} />
-    </>
-  );
 
   return (
-    <Screen title={t('screens.Settings')} footer={footer} scroll>
+    <FormScreen form={form} title={t('screens.Settings')} saveTitle={t('common.save')}>
       <Card title={t('rules.settings.pipeline')}>
         <NumberField {...field('cleanseNewAfterMinutes')} />
         <NumberField {...field('poolAlertMinutes')} />
@@ -60,7 +51,6 @@ export function SettingsScreen() {
       <Card title={t('screens.Home')}>
         <ToggleField {...field('checklistHidden')} />
       </Card>
-      <LeaveGuard form={form} />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { onReminderTapped, setReminders } from '../../lib/reminders';
 import { useOpen } from '../../navigation/AreasContext';
 import { useTasks } from '../../redux/endpoints/tasks';
-import { titleOf } from './TaskRow';
+import { titleOf } from './useTaskRow';
 
 /** Keeps a local notification for each of the next tasks. One page of them stays under the 64 that iOS holds. */
 export function TaskReminders() {

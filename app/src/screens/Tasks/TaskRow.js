@@ -1,70 +1,65 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Badge } from '../../components/Badge';
 import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { TableRow } from '../../components/Table';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { layout, space } from '../../constants/theme';
-import { useOpen } from '../../navigation/AreasContext';
-import { useChangeTask } from '../../redux/endpoints/tasks';
-import { useFollowUpForm } from '../../redux/followUpForm';
-import { useOutbox } from '../../redux/outbox';
+import { RATING_TONES } from '../../constants/leadLooks';
+import { layout, space, TOUCH_TARGET } from '../../constants/theme';
 import { useFormat } from '../../utils/useFormat';
 import { CallButton } from '../Leads/CallButton';
-import { TaskSheet } from './TaskSheet';
+import { useTaskRow } from './useTaskRow';
 
-export const titleOf = (task, t) => (task.kind === 'follow_up' ? t('tasks.followUp') : task.title);
-
-/** Ticking a follow-up task opens the log sheet, since only a follow-up finishes it. */
-export function TaskRow({ task }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const open = useOpen();
-  const openFollowUp = useFollowUpForm();
-  const changeTask = useChangeTask();
-  const [isEditing, setEditing] = useState(false);
-  const { id, lead, dueAt } = task;
-  const isManual = task.kind === 'manual';
-  const isLogged = useOutbox().some(
-    ({ kind, leadId, refusal }) => kind === 'followUp' && leadId === task.leadId && !refusal,
-  );
-  const done = task.done || (!isManual && isLogged);
-  const isFinal = !isManual && (done || !lead);
-  const isOverdue = !done && new Date(dueAt) <= new Date();
-  const [heading, detail] = isManual || !lead ? [titleOf(task, t), lead?.name] : [lead.name, titleOf(task, t)];
-  const when = task.done
-    ? t('tasks.doneAt', { when: format.dateTime(task.doneAt) })
-    : t(isOverdue ? 'tasks.overdue' : 'tasks.due', { when: format.dateTime(dueAt) });
-
+export function TaskRow({ task, onEdit }) {
+  const { heading, detail, standing, lead, isCallable, tick, onPress } = useTaskRow(task, onEdit);
   return (
     <Card style={styles.card} testID="task-row">
-      <IconButton
-        role="checkbox"
-        aria-checked={done}
-        label={t('tasks.tick', { title: heading })}
-        icon={done ? 'checkmark' : 'ellipse-outline'}
-        tone={done ? 'green' : 'grey'}
-        {...(isFinal && { disabled: true })}
-        onPress={() => (isManual ? changeTask({ id, done: !done }) : openFollowUp(lead))}
-      />
-      <Touchable
-        style={layout.grow}
-        disabled={!isManual && !lead}
-        onPress={() => (isManual ? setEditing(true) : open('Lead', { id: lead.id }))}
-      >
+      <IconButton {...tick} />
+      <Touchable style={layout.grow} disabled={!onPress} onPress={onPress}>
         <Text variant="heading" lines={2}>
           {heading}
         </Text>
         {detail && <Text lines={1}>{detail}</Text>}
-        <Text variant="caption" tone={isOverdue ? 'red' : 'grey'}>
-          {done && !task.done ? t('outbox.unsent') : when}
+        <Text variant="caption" tone={standing.tone}>
+          {standing.text}
         </Text>
       </Touchable>
-      {lead && !done && <CallButton lead={lead} />}
-      {isEditing && <TaskSheet task={task} onClose={() => setEditing(false)} />}
+      {isCallable && <CallButton lead={lead} />}
     </Card>
   );
+}
+
+/** The columns of a table of `TaskTableRow`s. */
+export function useTaskColumns() {
+  const { t } = useTranslation();
+  const { phone } = useFormat();
+  return [
+    { width: TOUCH_TARGET, cell: ({ tick }) => <IconButton {...tick} /> },
+    { title: t('tasks.title'), flex: 4, cell: ({ title }) => title },
+    { title: t('leads.column.customer'), flex: 4, cell: ({ lead }) => [lead?.name, lead?.phone && phone(lead.phone)] },
+    {
+      title: t('leads.filters.rating'),
+      flex: 2,
+      cell: ({ lead }) => lead && <Badge text={lead.rating} tone={RATING_TONES[lead.rating]} />,
+    },
+    {
+      title: t('tasks.when'),
+      flex: 4,
+      cell: ({ standing }) => (
+        <Text variant="caption" tone={standing.tone}>
+          {standing.text}
+        </Text>
+      ),
+    },
+    { width: TOUCH_TARGET, cell: ({ lead, isCallable }) => isCallable && <CallButton lead={lead} /> },
+  ];
+}
+
+export function TaskTableRow({ task, onEdit, columns }) {
+  const row = useTaskRow(task, onEdit);
+  return <TableRow columns={columns} item={row} onPress={row.onPress} testID="task-row" />;
 }
 
 const styles = StyleSheet.create({ card: { flexDirection: 'row', alignItems: 'center', padding: space.md } });

@@ -32,7 +32,8 @@ export function TaskSheet({ task: { id, lead, title = '', dueAt = nextFullHour()
     defaults: id ? { title, dueAt } : { title, dueAt, leadId: lead?.id, userId: user.id },
     async save(fields) {
       await (id ? changeTask({ id, ...fields }) : addTask(fields));
-      toast(t('tasks.saved'));
+      const colleague = staff.items.find((each) => each.id === fields.userId && each.id !== user.id);
+      toast(colleague ? t('tasks.given', colleague) : t('tasks.saved'));
       onClose();
     },
   });

@@ -1,8 +1,9 @@
 import { STAFF } from '../../../../domain/roles';
 import { CAN_REMIND } from '../../lib/reminders';
+import { AddTaskButton, LeadTasks } from './LeadTasks';
 import { TaskReminders } from './TaskReminders';
-import { titleOf } from './TaskRow';
-import { AddTaskButton, TasksScreen } from './TasksScreen';
+import { TasksScreen } from './TasksScreen';
+import { titleOf } from './useTaskRow';
 
 const taskNotice =
   (icon, tone, key) =>
@@ -25,6 +26,7 @@ export default {
     },
   },
   otherLeadActions: [AddTaskButton],
+  leadPanels: [LeadTasks],
   background: CAN_REMIND ? [TaskReminders] : [],
   notices: {
     'task.due': taskNotice('alarm', 'orange', 'tasks.dueNotice'),

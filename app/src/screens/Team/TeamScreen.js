@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
@@ -9,15 +10,22 @@ import { Text } from '../../components/Text';
 import { useStores } from '../../redux/endpoints/accounts';
 import { useChangeTeam, useTeam } from '../../redux/endpoints/routing';
 import { useProfile } from '../../redux/session';
+import { useIsWide } from '../../utils/useIsWide';
+import { HandoverSheet } from './HandoverSheet';
 import { MemberCard } from './MemberCard';
 import { SavedToggle } from './SavedToggle';
+import { TeamTable } from './TeamTable';
 
 const weightToday = ({ weight, availableToday, suspended }) => (availableToday && !suspended ? weight : 0);
 
 function Team({ team: { storeId, autoAssign, members } }) {
   const { t } = useTranslation();
   const changeTeam = useChangeTeam();
+  const isWide = useIsWide();
+  const [leaving, setLeaving] = useState(null);
   const totalWeight = members.reduce((total, member) => total + weightToday(member), 0);
+  const withShares = members.map((member) => ({ ...member, share: weightToday(member) / (totalWeight || 1) }));
+  const actions = { autoAssign, onHandOver: setLeaving };
   return (
     <>
       <Card>
@@ -31,13 +39,9 @@ function Team({ team: { storeId, autoAssign, members } }) {
         </View>
         {autoAssign && totalWeight === 0 && <Banner tone="orange" text={t('team.nobodyAvailable')} />}
       </Card>
-      {members.map((member) => (
-        <MemberCard
-          key={member.id}
-          member={member}
-          share={autoAssign ? weightToday(member) / (totalWeight || 1) : undefined}
-        />
-      ))}
+      {isWide && members.length > 0 && <TeamTable members={withShares} {...actions} />}
+      {!isWide && withShares.map((member) => <MemberCard key={member.id} member={member} {...actions} />)}
+      {leaving && <HandoverSheet user={leaving} onClose={() => setLeaving(null)} />}
       {members.length === 0 && <Empty icon="people-outline" title={t('team.none')} hint={t('team.noneHint')} />}
     </>
   );
