@@ -34,6 +34,7 @@ export function TeamTable({ members, autoAssign, onHandOver }) {
     { title: t('roles.consultant'), flex: 1.6, cell: (member) => [member.name, standingOf(member)] },
     ...WORKLOAD.map(({ count, tone }) => ({
       title: t(`team.${count}`),
+      flex: count === 'openLeads' ? 0.6 : 1.15,
       cell: (member) => (
         <Text variant="strong" tone={member[count] > 0 ? tone : 'grey'}>
           {number(member[count])}
