@@ -5,8 +5,9 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '../components/ErrorBoundary';
-import { layout } from '../constants/theme';
+import { colors, layout } from '../constants/theme';
 import { i18n } from '../lib/i18n';
 import { useProfile } from '../redux/session';
 import { useLiveUpdates } from '../redux/useLiveUpdates';
@@ -20,6 +21,7 @@ import { SideRail } from './SideRail';
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 const NO_HEADER = { headerShown: false };
+const SIDES = ['left', 'right'];
 const PRELOAD_AFTER_MS = 1500;
 
 const guarded = ({ route, children }) => (
@@ -76,7 +78,7 @@ export function AppNavigator() {
         }}
       >
         <Contributions to="background" />
-        <View style={styles.frame}>
+        <SafeAreaView style={styles.frame} edges={SIDES}>
           {isWide && <SideRail current={current} />}
           <View style={layout.grow}>
             <Stack.Navigator screenOptions={NO_HEADER}>
@@ -94,10 +96,10 @@ export function AppNavigator() {
                 ))}
             </Stack.Navigator>
           </View>
-        </View>
+        </SafeAreaView>
       </NavigationContainer>
     </AreasContext>
   );
 }
 
-const styles = StyleSheet.create({ frame: { flex: 1, flexDirection: 'row' } });
+const styles = StyleSheet.create({ frame: { flex: 1, flexDirection: 'row', backgroundColor: colors.page } });

@@ -19,9 +19,10 @@ import team from '../screens/Team';
 import upkeep from '../screens/Upkeep';
 
 /**
- * Each folder of `screens/` describes itself in its `index.js`, and menus follow this order.
- * - `screens`: by name, `{ path, roles, component?, icon?, tone?, tabFor? }`. With an icon it is in the menu, and for the
- *   roles in `tabFor` in the bottom bar. Without a `component`, `<Name>Screen` comes from the area's `load()` on demand.
+ * Each folder of `screens/` describes itself in its `index.js`, and the bottom bar follows this order.
+ * - `screens`: by name, `{ path, roles, component?, icon?, tone?, tabFor? }`. With an icon it is in the menu (see menu.js),
+ *   and for the roles in `tabFor` in the bottom bar. Without a `component`, `<Name>Screen` comes from the area's
+ *   `load()` on demand.
  * - What it adds to other areas' screens: `leadActions`, `otherLeadActions` (the rarer ones), `leadPanels` and
  *   `orderPanels`, which are components given the record; `approvalDetails`, `bulkActions`,
  *   `homePanels`, `homeActions`, `timeline` and `notices`. `background` components stay mounted while signed in.

@@ -5,6 +5,6 @@ export default {
   screens: {
     Stores: { path: 'stores', roles: ADMINS, icon: 'storefront', tone: 'teal' },
     Staff: { path: 'staff', roles: MANAGEMENT, icon: 'id-card', tone: 'purple' },
-    Account: { path: 'account', roles: STAFF, icon: 'person-circle', tone: 'grey' },
+    Account: { path: 'account', roles: STAFF },
   },
 };
