@@ -6,6 +6,7 @@ import { useIsWide } from '../utils/useIsWide';
 import { useKeyboardHeight } from '../utils/useKeyboardHeight';
 import { Button, IconButton } from './Button';
 import { Text } from './Text';
+import { SheetToast } from './Toast';
 
 /** Rises over a scrim and hugs its content; on a wide screen it is a dialog. It is open for as long as it is mounted. */
 export function Sheet({ title, subtitle, onClose, footer, children }) {
@@ -27,12 +28,18 @@ export function Sheet({ title, subtitle, onClose, footer, children }) {
         style={[
           styles.scrim,
           isWide && styles.wideScrim,
-          { paddingTop: insets.top + space.huge, paddingBottom: keyboardHeight },
+          {
+            paddingTop: insets.top + space.huge,
+            paddingBottom: keyboardHeight,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
         ]}
       >
-        <Pressable style={StyleSheet.absoluteFill} onPress={onClose} tabIndex={-1} aria-hidden />
+        {/* With any tabIndex, even -1, a browser's first focus would land on the scrim. */}
+        <Pressable style={StyleSheet.absoluteFill} onPress={onClose} tabIndex={null} aria-hidden />
         <View style={[styles.sheet, isWide && styles.dialog, !keyboardHeight && { paddingBottom: insets.bottom }]}>
-          <View style={styles.handle} />
+          {!isWide && <View style={styles.handle} />}
           <View style={[layout.row, styles.header]}>
             <View style={layout.grow}>
               <Text variant="title" role="heading" aria-level={2}>
@@ -55,6 +62,9 @@ export function Sheet({ title, subtitle, onClose, footer, children }) {
             {children}
           </ScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+        <View style={[styles.toast, { top: insets.top + space.sm }]}>
+          <SheetToast />
         </View>
       </View>
     </Modal>
@@ -86,7 +96,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.page,
   },
-  dialog: { width: 560, marginBottom: space.huge, borderRadius: radius.sheet },
+  dialog: { width: 560, marginBottom: space.huge, paddingTop: space.sm, borderRadius: radius.sheet },
   handle: {
     alignSelf: 'center',
     width: 44,
@@ -96,6 +106,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.border,
   },
   header: { paddingHorizontal: space.lg, paddingTop: space.sm },
+  toast: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
   body: { flexGrow: 0 },
   footer: { padding: space.lg, paddingTop: space.sm, gap: space.sm },
 });

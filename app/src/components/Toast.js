@@ -1,46 +1,44 @@
-import { useEffect } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
-import { cardShadow, colors, radius, space, tones } from '../constants/theme';
-import { toastHidden } from '../redux/toast';
+import { colors, radius, space, tones } from '../constants/theme';
+import { sheetClosed, sheetOpened } from '../redux/toast';
 import { Text } from './Text';
 
-const SHOWN_MS = 4000;
-const ABOVE_BARS = 88;
+// A browser reads out only what is put into a live region that was already there.
+const Toast = ({ message, style }) => (
+  <View role="status">
+    {message && (
+      <View style={[styles.toast, style, { backgroundColor: tones[message.tone].ink }]}>
+        <Text variant="strong" color={colors.onDark} center>
+          {message.text}
+        </Text>
+      </View>
+    )}
+  </View>
+);
 
-export function Toast() {
-  const toast = useSelector((state) => state.toast);
+/** A strip that takes its own room below the screen's content, and so covers none of it. */
+export function ScreenToast() {
+  const isFocused = useIsFocused();
+  const message = useSelector(({ toast }) => (isFocused && toast.sheets.length === 0 ? toast.message : null));
+  return <Toast message={message} />;
+}
+
+/** A sheet lies over the whole app, so it shows the toast itself. */
+export function SheetToast() {
+  const id = useId();
   const dispatch = useDispatch();
-  const insets = useSafeAreaInsets();
+  const message = useSelector(({ toast }) => (toast.sheets.at(-1) === id ? toast.message : null));
   useEffect(() => {
-    const timer = toast && setTimeout(() => dispatch(toastHidden()), SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [toast, dispatch]);
-
-  if (!toast) return null;
-  return (
-    <View
-      style={[styles.toast, { bottom: insets.bottom + ABOVE_BARS, backgroundColor: tones[toast.tone].ink }]}
-      role="status"
-      aria-live="polite"
-    >
-      <Text variant="strong" color={colors.onDark} center>
-        {toast.text}
-      </Text>
-    </View>
-  );
+    dispatch(sheetOpened(id));
+    return () => dispatch(sheetClosed(id));
+  }, [dispatch, id]);
+  return <Toast message={message} style={styles.floating} />;
 }
 
 const styles = StyleSheet.create({
-  toast: {
-    position: 'absolute',
-    alignSelf: 'center',
-    maxWidth: '90%',
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderRadius: radius.control,
-    pointerEvents: 'none',
-    ...cardShadow,
-  },
+  toast: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  floating: { alignSelf: 'center', marginHorizontal: space.lg, borderRadius: radius.control },
 });

@@ -5,3 +5,6 @@ export async function handOverFile(name, bytes) {
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), TIME_TO_START_MS);
 }
+
+/** What a browser has saved belongs to its user. */
+export async function forgetDownloads() {}

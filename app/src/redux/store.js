@@ -1,5 +1,7 @@
 import { configureStore, createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
+import { AccessibilityInfo } from 'react-native';
 import { forgetCopies, forgetCopy, loadCopies, readCopy, saveCopy } from '../lib/deviceCopies';
+import { forgetDownloads } from '../lib/download';
 import { clearReminders } from '../lib/reminders';
 import { api } from './api';
 import { followUpClosed, followUpFormSlice, followUpOpened } from './followUpForm';
@@ -15,9 +17,10 @@ import {
   signedIn,
   signedOut,
 } from './session';
-import { toastSlice } from './toast';
+import { toastHidden, toastShown, toastSlice } from './toast';
 
 const CALL_TO_LOG = 'call-to-log';
+const TOAST_MS = 4000;
 
 function createListeners() {
   const { middleware, startListening } = createListenerMiddleware();
@@ -28,7 +31,13 @@ function createListeners() {
   on([signedOut], (_action, { dispatch }) => {
     dispatch(api.util.resetApiState());
     clearReminders();
-    return forgetCopies();
+    return Promise.all([forgetCopies(), forgetDownloads()]);
+  });
+  on([toastShown], async ({ payload: { text, tone } }, { cancelActiveListeners, delay, dispatch }) => {
+    cancelActiveListeners();
+    AccessibilityInfo.announceForAccessibility(text);
+    await delay(tone === 'red' ? 2 * TOAST_MS : TOAST_MS);
+    dispatch(toastHidden());
   });
   // A phone may close the app during a long call, and the log sheet should still be waiting afterwards.
   on([followUpOpened], ({ payload }) => payload.afterCall && saveCopy(CALL_TO_LOG, payload));
@@ -53,7 +62,7 @@ export function createStore() {
 
 /** Brings back what the device holds, before the first screen is drawn. */
 export const restoreDevice = () => async (dispatch) => {
-  const session = await readSession();
+  const session = await readSession().catch(() => null);
   await Promise.allSettled(
     session?.token ? [loadCopies(), dispatch(loadOutbox(session.profile.user.id))] : [forgetCopies()],
   );

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useUnloadQuestion } from '../../lib/useUnloadQuestion';
 import { ConfirmSheet } from '../Sheet';
 
 export function DiscardQuestion({ onDiscard, onKeep }) {
@@ -21,6 +22,7 @@ export function DiscardQuestion({ onDiscard, onKeep }) {
 export function LeaveGuard({ form }) {
   const navigation = useNavigation();
   const [heldAction, setHeldAction] = useState(null);
+  useUnloadQuestion(form.isDirty);
   usePreventRemove(form.isDirty, ({ data: { action } }) => {
     if (form.isSubmitting || action.type === 'REPLACE') navigation.dispatch(action);
     else setHeldAction(action);

@@ -1,20 +1,14 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ErrorBanner } from '../Banner';
-import { Button } from '../Button';
+import { useUnloadQuestion } from '../../lib/useUnloadQuestion';
 import { Sheet } from '../Sheet';
 import { DiscardQuestion } from './DiscardQuestion';
+import { SaveFooter } from './SaveFooter';
 
 /** A sheet for a `useSaveForm` form: a Save button, the failure if any, and a question before typed text is lost. */
 export function EditSheet({ form, saveTitle, onClose, children, ...props }) {
-  const { t } = useTranslation();
   const [isAsking, setAsking] = useState(false);
-  const footer = (
-    <>
-      <ErrorBanner error={form.failure} />
-      <Button large title={saveTitle ?? t('common.save')} onPress={form.submit} />
-    </>
-  );
+  useUnloadQuestion(form.isDirty);
+  const footer = <SaveFooter form={form} title={saveTitle} />;
   return (
     <Sheet footer={footer} onClose={() => (form.isDirty ? setAsking(true) : onClose())} {...props}>
       {children}

@@ -1,20 +1,17 @@
-import { ErrorBanner } from '../Banner';
-import { Button } from '../Button';
 import { Loaded } from '../QueryStates';
 import { Screen } from '../Screen';
 import { LeaveGuard } from './DiscardQuestion';
+import { SaveFooter } from './SaveFooter';
 
 /** A screen for a `useSaveForm` form. `summary` stays in view above the Save button. */
 export function FormScreen({ form, saveTitle, summary, children, ...props }) {
   const footer = (
-    <>
-      <ErrorBanner error={form.failure} />
+    <SaveFooter form={form} title={saveTitle}>
       {summary}
-      <Button large title={saveTitle} onPress={form.submit} />
-    </>
+    </SaveFooter>
   );
   return (
-    <Screen footer={footer} scroll {...props}>
+    <Screen footer={footer} scroll narrow {...props}>
       {children}
       <LeaveGuard form={form} />
     </Screen>
@@ -26,7 +23,7 @@ export function WhenLoaded({ title, queries, children }) {
   const waiting = queries.find(({ data }) => data === undefined);
   if (!waiting) return children();
   return (
-    <Screen title={title} scroll>
+    <Screen title={title} scroll narrow>
       <Loaded query={waiting} />
     </Screen>
   );

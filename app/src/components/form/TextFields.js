@@ -1,9 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { parseAmount } from '../../../../domain/amounts';
 import { IconButton } from '../Button';
 import { Input } from '../Input';
 import { Field } from './Field';
+
+/** In a browser Enter saves, as in any form. On a phone the return key puts the keyboard away. */
+const onEnterIn = (form) => (Platform.OS === 'web' ? form.submit : undefined);
 
 /** With `nullable`, an empty box is null. Other props go to the text box. */
 export function TextField({ form, name, label, hint, nullable, ...props }) {
@@ -17,6 +21,7 @@ export function TextField({ form, name, label, hint, nullable, ...props }) {
           value={value ?? ''}
           onChangeText={(text) => onChange(nullable ? text || null : text)}
           onBlur={onBlur}
+          onSubmitEditing={onEnterIn(form)}
           {...props}
         />
       )}
@@ -72,7 +77,15 @@ export function NumberField({ form, name, label, hint, ...props }) {
   return (
     <Field form={form} name={name} label={label} hint={hint}>
       {({ ref, value, onChange }, invalid) => (
-        <NumberInput ref={ref} label={label} invalid={invalid} value={value} onChange={onChange} {...props} />
+        <NumberInput
+          ref={ref}
+          label={label}
+          invalid={invalid}
+          value={value}
+          onChange={onChange}
+          onSubmitEditing={onEnterIn(form)}
+          {...props}
+        />
       )}
     </Field>
   );

@@ -22,5 +22,5 @@ export function useSaveForm({ schema, defaults, save }) {
     }
   });
 
-  return { ...form, isDirty, isSubmitting, failure, submit: () => submit() };
+  return { ...form, isDirty, isSubmitting, failure, submit: async () => isSubmitting || submit() };
 }
