@@ -28,7 +28,9 @@ module.exports = {
     // A backup would copy the token and cached customers off the phone.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './src/assets/mark.png', backgroundColor: NAVY },
-    blockedPermissions: ['android.permission.WRITE_CONTACTS', 'android.permission.RECORD_AUDIO'],
+    blockedPermissions: ['WRITE_CONTACTS', 'RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW'].map(
+      (name) => `android.permission.${name}`,
+    ),
     ...(hasFirebase && { googleServicesFile: FIREBASE_FILES.android }),
   },
   web: { favicon: './src/assets/icon.png', output: 'single', themeColor: NAVY },
@@ -36,7 +38,8 @@ module.exports = {
   extra: { hasFirebase },
   plugins: [
     'expo-font',
-    'expo-notifications',
+    // Android draws only the outline of a notification's icon, and the app's own icon is a full square.
+    ['expo-notifications', { icon: './src/assets/mark.png', color: NAVY }],
     '@react-native-community/datetimepicker',
     ['expo-splash-screen', { image: './src/assets/mark.png', imageWidth: 200, backgroundColor: NAVY }],
     ['expo-camera', { cameraPermission: CAMERA_USE, microphonePermission: false, recordAudioAndroid: false }],

@@ -11,10 +11,14 @@ Notifications.setNotificationHandler({
   }),
 });
 
-/** Asks once, when there is first something to remind of. */
+let hasAsked = false;
+
+/** Asks when there is first something to remind of. Android says "denied" before anyone was asked, so `status` cannot tell. */
 async function isAllowed() {
-  const { granted, status } = await Notifications.getPermissionsAsync();
-  return granted || (status === 'undetermined' && (await Notifications.requestPermissionsAsync()).granted);
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted || !canAskAgain || hasAsked) return granted;
+  hasAsked = true;
+  return (await Notifications.requestPermissionsAsync()).granted;
 }
 
 async function schedule(reminders) {

@@ -54,7 +54,12 @@ export function useLiveUpdates() {
         onUnauthorized: reloadProfile,
       },
     );
-    const foreground = AppState.addEventListener('change', (state) => state === 'active' && refetch());
+    const foreground = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') return;
+      // A phone cuts the sockets of an app in the background, and may not say so.
+      socket.reopen();
+      refetch();
+    });
     const network = addNetworkStateListener(({ isConnected }) => (isConnected ? socket.reopen() : refetch()));
 
     return () => {
