@@ -21,6 +21,7 @@ function project(platform) {
       '/node_modules/(?!(\\.pnpm|react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|react-redux|@reduxjs|immer))',
     ],
     setupFiles: ['react-native-gesture-handler/jestSetup', './src/testing/device.js'],
+    setupFilesAfterEnv: ['./src/testing/eachTest.js'],
     // The browser builds would meet Jest's mock of XMLHttpRequest, and requests would falsely succeed.
     moduleNameMapper: { '^axios$': nodeBuildOf('axios', 'dist/node/axios.cjs'), '^ws$': nodeBuildOf('ws', 'index.js') },
   };

@@ -17,7 +17,8 @@ jest.mock('expo-notifications', () => {
   return {
     SchedulableTriggerInputTypes: { DATE: 'date' },
     setNotificationHandler() {},
-    getPermissionsAsync: async () => ({ granted: true }),
+    getPermissionsAsync: jest.fn(async () => ({ granted: true })),
+    requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
     getAllScheduledNotificationsAsync: async () => [...scheduled.values()],
     scheduleNotificationAsync: async (request) => scheduled.set(request.identifier, request),
     cancelScheduledNotificationAsync: async (identifier) => scheduled.delete(identifier),
@@ -33,10 +34,6 @@ global.setTimeout = Object.assign((...args) => {
   const timer = startTimer(...args);
   return args[1] >= 500 ? timer.unref() : timer;
 }, startTimer);
-
-// The real server answers and pushes when it will, so no test can wrap those updates in act().
-const logError = console.error;
-console.error = (message, ...rest) => /not wrapped in act/.test(message) || logError(message, ...rest);
 
 // The preset's version asks Jest for the time, which fails the run if a frame falls after the file's last test.
 global.requestAnimationFrame = (callback) => startTimer(() => callback(Date.now()), 0);
