@@ -144,6 +144,16 @@ export const submit = (change) => async (dispatch, getState) => {
 
 export const useOutbox = () => useSelector((state) => state.outbox.entries);
 
+/**
+ * The lead with this id while it is still queued, with its queued edits laid over it. An edit is an entry of its own:
+ * the server may hold the lead already, its reply lost, and would then ignore a changed copy.
+ */
+export function useUnsentLead(id) {
+  const entries = useOutbox().filter(({ leadId, kind }) => leadId === id && kind !== 'followUp');
+  if (!entries.some(({ kind }) => kind === 'lead')) return undefined;
+  return Object.assign({ id, status: 'new' }, ...entries.map(({ fields }) => fields));
+}
+
 /** Gives `submit` for one kind of change. */
 export function useSubmit(kind) {
   const dispatch = useDispatch();

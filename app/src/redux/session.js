@@ -7,13 +7,13 @@ const STORAGE_KEY = 'session';
 
 export const sessionSlice = createSlice({
   name: 'session',
-  initialState: { isRestored: false, server: DEFAULT_SERVER, token: null, profile: null },
+  initialState: { isRestored: false, server: DEFAULT_SERVER, token: null, profile: null, hasExpired: false },
   reducers: {
     restored: (state, { payload }) => ({ ...state, ...payload, isRestored: true }),
     serverChosen: (state, { payload }) => ({ ...state, server: payload }),
     signedIn: (state, { payload: { token, ...profile } }) => ({ ...state, token, profile }),
     profileLoaded: (state, { payload }) => (state.token ? { ...state, profile: payload } : state),
-    signedOut: (state) => ({ ...state, token: null, profile: null }),
+    signedOut: (state, { payload }) => ({ ...state, token: null, profile: null, hasExpired: !payload?.byChoice }),
   },
 });
 

@@ -46,12 +46,12 @@ export function AccountScreen() {
   const { t } = useTranslation();
   const { user, role, store } = useProfile();
   return (
-    <Screen title={t('screens.Account')} scroll>
+    <Screen title={t('screens.Account')} scroll narrow>
       <Card>
         <Fact label={t('common.name')} value={user.name} />
         <Fact label={t('accounts.account')} value={user.account} />
         <Fact label={t('staff.role')} value={t(`roles.${role}`)} />
-        <Fact label={t('leads.field.store')} value={store?.name} />
+        <Fact label={t('staff.store')} value={store?.name} />
       </Card>
       <SheetButton
         kind="outline"

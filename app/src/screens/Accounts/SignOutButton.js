@@ -18,7 +18,7 @@ export function SignOutButton() {
     await dispatch(discardOutbox());
     // Offline the token cannot be revoked, but it still leaves this device.
     await Promise.allSettled([revokeToken()]);
-    dispatch(signedOut());
+    dispatch(signedOut({ byChoice: true }));
   }
 
   const button = { kind: 'danger', icon: 'log-out-outline', title: t('accounts.signOut') };

@@ -61,6 +61,8 @@ export function StoresScreen() {
   const { t } = useTranslation();
   const format = useFormat();
   const [stores, onSearch] = useSearched(useStores(), ({ name, region }) => `${name} ${region}`);
+  const hoursOf = ({ openingHours }) => openingHours && describeWeek(openingHours, t);
+  const badgeOf = ({ active }) => !active && <Badge text={t('common.inactive')} />;
   return (
     <RecordListScreen
       title={t('screens.Stores')}
@@ -72,6 +74,14 @@ export function StoresScreen() {
           : { icon: 'storefront-outline', title: t('stores.none'), hint: t('stores.noneHint') }
       }
       editor={(store, close) => <StoreSheet store={store} onClose={close} />}
+      columns={[
+        { title: t('common.name'), flex: 2, cell: (store) => store.name },
+        { title: t('leads.field.region'), cell: (store) => [store.region, store.timeZone] },
+        { title: t('rules.field.openingHours'), flex: 2, cell: hoursOf },
+        { title: t('stores.threshold'), right: true, cell: (store) => format.money(store.discountThreshold) },
+        { title: t('rules.field.dailyCap'), right: true, cell: (store) => store.dailyCap },
+        { title: t('common.status'), cell: (store) => badgeOf(store) || t('common.active') },
+      ]}
       row={(store, edit) => (
         <RowCard
           icon="storefront-outline"
@@ -80,10 +90,10 @@ export function StoresScreen() {
           details={[
             joinParts(store.region, store.timeZone),
             t('stores.thresholdLine', { amount: format.money(store.discountThreshold) }),
-            store.openingHours && describeWeek(store.openingHours, t),
+            hoursOf(store),
             store.dailyCap !== null && t('stores.capLine', { count: store.dailyCap }),
           ]}
-          aside={!store.active && <Badge text={t('common.inactive')} />}
+          aside={badgeOf(store)}
           onPress={edit}
         />
       )}

@@ -61,7 +61,7 @@ export function UserSheet({ user, stores, onClose }) {
             options={ROLES.map((value) => ({ value, label: t(`roles.${value}`) }))}
           />
           {form.watch('role') !== 'admin' && (
-            <PickerField form={form} name="storeId" label={t('leads.field.store')} options={optionsOf(stores)} />
+            <PickerField form={form} name="storeId" label={t('staff.store')} options={optionsOf(stores)} />
           )}
         </>
       )}

@@ -27,9 +27,9 @@ const STEPS = {
 function Step({ name }) {
   const { t } = useTranslation();
   const open = useOpen();
-  const { icon, screen, params } = STEPS[name];
+  const { icon, screen } = STEPS[name];
   return (
-    <Touchable style={layout.row} onPress={() => open(screen, params)}>
+    <Touchable style={layout.row} onPress={() => open(screen)}>
       <TintedIcon name={icon} size={36} square />
       <View style={layout.grow}>
         <Text variant="strong">{t(`checklist.${name}.title`)}</Text>

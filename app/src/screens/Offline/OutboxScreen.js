@@ -52,7 +52,7 @@ export function OutboxScreen() {
     <Button large icon="cloud-upload-outline" title={t('outbox.sendNow')} onPress={() => dispatch(sendOutbox())} />
   );
   return (
-    <Screen title={t('screens.Outbox')} subtitle={t('outbox.subtitle')} footer={sendNow} scroll>
+    <Screen title={t('screens.Outbox')} subtitle={t('outbox.subtitle')} footer={sendNow} scroll narrow>
       {entries.map((entry) => (
         <UnsentCard key={entry.id} entry={entry}>
           {entry.refusal && <Refusal entry={entry} />}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { RowCard } from '../../components/Card';
+import { useUnsentLead } from '../../redux/outbox';
 import { joinParts } from '../../utils/joinParts';
 import { useFormat } from '../../utils/useFormat';
 
@@ -9,13 +10,15 @@ const ICONS = { lead: 'person-add-outline', edit: 'pencil-outline', followUp: 'c
 export function UnsentCard({ entry, ...props }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { kind, fields, refusal } = entry;
+  const { kind, refusal } = entry;
+  const unsentLead = useUnsentLead(entry.id);
+  const fields = unsentLead ?? entry.fields;
   const tone = refusal ? 'red' : 'orange';
   return (
     <RowCard
       icon={ICONS[kind]}
       tone={tone}
-      title={entry.leadName}
+      title={unsentLead?.name ?? entry.leadName}
       details={[
         joinParts(t(`outbox.kind.${kind}`), format.dateTime(entry.madeAt)),
         fields.phone,

@@ -1,6 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useLinkingURL } from 'expo-linking';
 import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,6 +20,7 @@ export function Entrance() {
   const isWide = useIsWide();
   const keyboardHeight = useKeyboardHeight();
   const setUpToken = /\/setup\?token=([\w-]+)/.exec(useLinkingURL())?.[1];
+  const [isLinkSpent, setLinkSpent] = useState(false);
 
   return (
     <LinearGradient
@@ -41,7 +43,11 @@ export function Entrance() {
           </Text>
         </View>
         <View style={[styles.panel, isWide && styles.widePanel, { paddingBottom: insets.bottom + space.huge }]}>
-          {setUpToken ? <SetUpForm token={setUpToken} /> : <SignInForm />}
+          {setUpToken && !isLinkSpent ? (
+            <SetUpForm token={setUpToken} onSignInInstead={() => setLinkSpent(true)} />
+          ) : (
+            <SignInForm />
+          )}
         </View>
       </ScrollView>
     </LinearGradient>

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { setUpSchema } from '../../../../domain/schemas/accounts';
 import { ErrorBanner } from '../../components/Banner';
@@ -7,12 +6,11 @@ import { Button } from '../../components/Button';
 import { LocaleFields } from '../../components/form/LocaleFields';
 import { PasswordField, TextField } from '../../components/form/TextFields';
 import { useSaveForm } from '../../components/form/useSaveForm';
-import { Text } from '../../components/Text';
-import { colors } from '../../constants/theme';
 import { useSetUp } from '../../redux/endpoints/accounts';
 import { signedIn } from '../../redux/session';
+import { Welcome } from './Welcome';
 
-export function SetUpForm({ token }) {
+export function SetUpForm({ token, onSignInInstead }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const setUp = useSetUp();
@@ -25,12 +23,7 @@ export function SetUpForm({ token }) {
 
   return (
     <>
-      <View>
-        <Text variant="figure" color={colors.primary}>
-          {t('setUp.title')}
-        </Text>
-        <Text color={colors.muted}>{t('setUp.prompt')}</Text>
-      </View>
+      <Welcome title={t('setUp.title')} prompt={t('setUp.prompt')} />
       <TextField form={form} name="name" label={t('common.name')} autoComplete="name" />
       <TextField
         form={form}
@@ -42,7 +35,10 @@ export function SetUpForm({ token }) {
       <PasswordField form={form} name="password" label={t('accounts.password')} hint={t('accounts.passwordHint')} />
       <LocaleFields form={form} />
       <ErrorBanner error={form.failure} />
-      <Button large title={t('setUp.submit')} onPress={form.submit} />
+      <Button large title={t('setUp.submit')} busy={form.isSubmitting} onPress={form.submit} />
+      {form.failure?.status === 403 && (
+        <Button kind="link" title={t('setUp.signInInstead')} onPress={onSignInInstead} />
+      )}
     </>
   );
 }

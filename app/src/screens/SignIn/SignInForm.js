@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { signInSchema } from '../../../../domain/schemas/accounts';
 import { requiredText, webAddress } from '../../../../domain/schemas/fields';
@@ -8,10 +7,10 @@ import { Button } from '../../components/Button';
 import { PasswordField, TextField } from '../../components/form/TextFields';
 import { useSaveForm } from '../../components/form/useSaveForm';
 import { Text } from '../../components/Text';
-import { colors } from '../../constants/theme';
 import { CAN_CHOOSE_SERVER } from '../../lib/serverAddress';
 import { useSignIn } from '../../redux/endpoints/accounts';
 import { serverChosen, signedIn } from '../../redux/session';
+import { Welcome } from './Welcome';
 
 // People type a bare host, or paste the web app's address.
 const toServer = (typed) => (typed.includes('://') ? typed : `https://${typed}`).replace(/(\/app(\/.*)?|\/+)$/, '');
@@ -25,9 +24,10 @@ export function SignInForm() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const signIn = useSignIn();
+  const { server: lastServer, hasExpired } = useSelector((state) => state.session);
   const form = useSaveForm({
     schema,
-    defaults: { account: '', password: '', server: useSelector((state) => state.session.server) },
+    defaults: { account: '', password: '', server: lastServer },
     async save({ server, ...credentials }) {
       dispatch(serverChosen(server));
       dispatch(signedIn(await signIn(credentials)));
@@ -40,12 +40,8 @@ export function SignInForm() {
 
   return (
     <>
-      <View>
-        <Text variant="figure" color={colors.primary}>
-          {t('signIn.welcome')}
-        </Text>
-        <Text color={colors.muted}>{t('signIn.prompt')}</Text>
-      </View>
+      <Welcome title={t('signIn.welcome')} prompt={t('signIn.prompt')} />
+      {hasExpired && <Banner tone="orange" text={t('signIn.expired')} />}
       {CAN_CHOOSE_SERVER && (
         <TextField
           {...plain}
