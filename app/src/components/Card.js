@@ -23,9 +23,9 @@ export function Card({ title, action, onPress, style, children, ...props }) {
 }
 
 /** The usual list row: an icon, a title, `aside` opposite it, and lines of detail. */
-export function RowCard({ icon, tone, title, details = [], aside, onPress, children }) {
+export function RowCard({ icon, tone, title, details = [], aside, onPress, children, ...props }) {
   return (
-    <Card onPress={onPress}>
+    <Card onPress={onPress} {...props}>
       <View style={styles.row}>
         {icon && <TintedIcon name={icon} tone={tone} />}
         <View style={layout.grow}>

@@ -23,6 +23,7 @@ export function MenuScreen() {
       <RowCard
         icon="person-outline"
         title={t('screens.Account')}
+        label={t('screens.Account')}
         details={[joinParts(user.name, store?.name)]}
         onPress={() => open('Account')}
       />
