@@ -13,7 +13,6 @@ $$;
 
 drop index leads_by_search;
 create index leads_by_search on leads using gin (store_id, fragments_of(search));
-analyze leads;
 
 -- Lists take owners' names from the cached configuration.
 create trigger renew_version after insert or update of name on users execute function renew_configuration_version();

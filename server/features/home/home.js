@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { idsOf } from '../../platform/collections.js';
 import { countUpTo } from '../../platform/database/counting.js';
 import { isAny } from '../../platform/database/rows.js';
-import { leadsInScope, listedLeads, VIEWS, withNames } from '../leads/queries.js';
+import { firstUnmetDeadline, leadsInScope, listedLeads, VIEWS, withNames } from '../leads/queries.js';
 import { tasksOf, taskViews } from '../tasks/queries.js';
 
 const SHOWN = 5;
@@ -20,8 +20,7 @@ const VIEWS_BY_ROLE = {
 };
 
 /** In a store the earliest deadline comes first. The pool has none, so there the oldest lead does. */
-const urgency = ({ role }) =>
-  role === 'admin' ? sql`leads.created_at` : sql`coalesce(leads.overdue_since, leads.next_follow_up_at)`;
+const urgency = ({ role }) => (role === 'admin' ? sql`leads.created_at` : firstUnmetDeadline);
 
 const countOf = (query) => countUpTo(query, COUNT_LIMIT);
 

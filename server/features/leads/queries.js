@@ -97,6 +97,8 @@ const isInPool = sql`leads.store_id is null and ${isOpenLead}`;
 const hasStatusAnywhere = (status) =>
   sql`(leads.store_id is null and leads.status = ${status} or leads.store_id is not null and leads.status = ${status})`;
 
+export const firstUnmetDeadline = sql`coalesce(leads.overdue_since, leads.next_follow_up_at)`;
+
 /** Named sets of leads. Home counts them and the list shows them, so the two always agree. */
 export const VIEWS = {
   open: () => isOpenLead,
@@ -108,8 +110,10 @@ export const VIEWS = {
   unassigned: () => sql`leads.next_follow_up_at is not null and leads.owner_id is null`,
   fresh: () => sql`leads.next_follow_up_at is not null and leads.owner_id is not null and leads.status <> 'following'`,
   untouched: () => sql`leads.next_follow_up_at is not null and leads.untouched_at <= ${clock.now()}`,
-  overdue: () =>
-    sql`leads.next_follow_up_at is not null and (leads.overdue_since is not null or leads.next_follow_up_at <= ${clock.now()})`,
+  // Said twice: a store's index serves the first wording, and the whole network's indexes the second.
+  overdue: (now = clock.now()) =>
+    sql`leads.next_follow_up_at is not null and ${firstUnmetDeadline} <= ${now}
+      and (leads.overdue_since is not null or leads.next_follow_up_at <= ${now})`,
 };
 
 /** The leads that the caller may see, with the fields of a list row but for those of `withNames`. */

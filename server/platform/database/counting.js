@@ -5,4 +5,4 @@ export const countUpTo = (query, limit) =>
   sql`(select count(*) from ${query
     .clearSelect()
     .select(sql`1`.as('one'))
-    .limit(limit)} as counted)`;
+    .limit(sql.lit(limit))} as counted)`;
