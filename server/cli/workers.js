@@ -3,17 +3,18 @@ import { gatherMetricsForWorkers } from '../platform/metrics.js';
 import { onStop } from './stopping.js';
 
 const RESTART_DELAY_MS = 1000;
-// V8 sizes its heap and its helper threads as if it had the machine to itself.
-const SHARING_A_MACHINE = (process.env.VFLAGS ?? '').split(' ').filter(Boolean);
+// By default V8 and malloc each keep spare memory as if the process had the machine to itself.
+const V8_FLAGS = ['--max-semi-space-size=8'];
+const MALLOC_SETTINGS = { MALLOC_ARENA_MAX: '2' };
 
 /** Keeps `count` API processes running. */
 export function superviseWorkers(count) {
   gatherMetricsForWorkers();
-  cluster.setupPrimary({ execArgv: [...SHARING_A_MACHINE, ...process.execArgv] });
+  cluster.setupPrimary({ execArgv: [...V8_FLAGS, ...process.execArgv] });
   let isStopping = false;
   const start = () => {
     let hasListened = false;
-    const worker = cluster.fork().once('listening', () => (hasListened = true));
+    const worker = cluster.fork({ ...MALLOC_SETTINGS, ...process.env }).once('listening', () => (hasListened = true));
     worker.once('exit', () => {
       // A worker that never listened has a bad setting, and would only fail again.
       if (!hasListened) process.exitCode = 1;

@@ -1,11 +1,14 @@
--- The four characters from each position of a text. Far fewer leads share one than share a trigram, and the shorter
--- ones at the end let a search of one to three characters use the index too.
+-- The four characters from each position of each word. Far fewer leads share one than share a trigram, and the
+-- shorter ones at a word's end let a search of one to three characters use the index too.
 create function fragments_of(whole text) returns tsvector language plpgsql immutable strict parallel safe as $$
 declare
   fragments text[] := '{}';
+  word text;
 begin
-  for start in 1..length(whole) loop
-    fragments[start] := substr(whole, start, 4);
+  foreach word in array string_to_array(whole, ' ') loop
+    for start in 1..length(word) loop
+      fragments := fragments || substr(word, start, 4);
+    end loop;
   end loop;
   return array_to_tsvector(fragments);
 end

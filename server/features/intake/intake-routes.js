@@ -6,8 +6,7 @@ import { transact } from '../../platform/database/transaction.js';
 import { invalid, Refusal, unauthorized } from '../../platform/errors.js';
 import { onceForKey } from '../../platform/http/idempotency.js';
 import { INTEGRATIONS, PUBLIC } from '../../platform/http/routes.js';
-import { decodeXml, readAdf, withoutAdf } from './formats/adf.js';
-import { readEmail } from './formats/email.js';
+import { readDocument } from './formats/documents.js';
 import { readGoogleLead } from './formats/google-ads.js';
 import { authenticateIntegration } from './integrations.js';
 import { MAX_LEADS, MAX_REQUEST_BYTES, tooManyLeads } from './limits.js';
@@ -46,10 +45,7 @@ function submissionsIn({ body, headers }) {
     if (Array.isArray(body) && body.length > MAX_LEADS) throw tooManyLeads();
     return [body].flat().map((fields) => ({ format: 'json', fields }));
   }
-  if (/^message/i.test(headers['content-type'])) return readEmail(body);
-  const text = decodeXml(body, /charset="?([\w-]+)/i.exec(headers['content-type'])?.[1]);
-  const prospects = readAdf(text);
-  return prospects.length > 0 ? prospects : [withoutAdf('adf', text)];
+  return readDocument(body, headers['content-type']);
 }
 
 async function takeLeads({ db }, request) {
