@@ -10,15 +10,21 @@ const BATCH = 5000;
 const SIGNIFICANT_DIGITS = 9;
 const NO_CONTENT = { fields: null, original: null, contacts: null };
 
+/** A pattern that finds "al" but not "alice" or "total". JSON writes a line break as a backslash and a letter. */
+const asWholeWords = (name) =>
+  String.raw`(^|[^a-z0-9]|\\[nrt])${name.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')}(?![a-z0-9])`;
+
 /** Empties an erased customer's submissions, also rejected ones that mention them. The rows stay, and still count. */
 export async function forgetErasedCustomers(tx, events) {
   const all = (key) => events.flatMap(({ customer }) => customer[key]);
-  const words = [...all('names'), ...all('emails')].map((word) => word.toLowerCase());
+  const names = all('names').map((name) => asWholeWords(name.toLowerCase()));
+  const emails = all('emails').map((email) => email.toLowerCase());
   const digits = all('phones').map((phone) => phone.slice(-SIGNIFICANT_DIGITS));
-  const mentions = (needles, text) =>
+  const holds = (needles, text) =>
     sql`exists (select from unnest(${needles}::text[]) as needle where strpos(${text}, needle) > 0)`;
   const mentionThem = (text) =>
-    sql`(${mentions(words, sql`lower(${text})`)} or ${mentions(digits, sql`regexp_replace(${text}, '[-() .]', '', 'g')`)})`;
+    sql`(lower(${text}) ~ any(${names}::text[]) or ${holds(emails, sql`lower(${text})`)}
+      or ${holds(digits, sql`regexp_replace(${text}, '[-() .]', '', 'g')`)})`;
 
   const theirs = isAny(
     'leadId',

@@ -108,6 +108,21 @@ test('erasure closes an open lead and ends its tasks', async () => {
   assert.deepEqual(await north.consultant.list(`/tasks?leadId=${open.id}&done=false`), []);
 });
 
+test("erasing a short name spares others' rejected submissions that merely hold its letters", async () => {
+  const sender = await world.addIntegration();
+  const { results } = await sender.post('/intake/leads', [
+    { name: 'Al (Jr.)', phone: newPhone() },
+    { name: 'Vital (Jr.)' },
+    { notes: 'Please call\nAl (Jr.)' },
+  ]);
+  await admin.post(`/leads/${results[0].leadId}/customer/erase`);
+  const rejected = await admin.list(`/submissions?integrationId=${sender.id}&outcome=rejected`);
+  assert.deepEqual(
+    rejected.map(({ fields }) => fields),
+    [{}, { name: 'Vital (Jr.)' }],
+  );
+});
+
 test('a customer with an undelivered order is not erased', async () => {
   const { leadId } = await addOrder(world, north);
   assert.equal((await erase({ id: leadId })).body.code, 'open_order');
