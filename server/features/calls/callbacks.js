@@ -48,10 +48,11 @@ const committerOf = onePer((db) =>
   shareRuns((reports) => transact(db, (tx) => takeReports(tx, reports)), { most: REPORTS_A_COMMIT }),
 );
 
-export async function receiveCallback({ db }, { params, rawBody, headers, body }) {
+export async function receiveCallback({ db }, { params, rawBody, headers, body, validationError }) {
   const provider = (await loadSecrets(db)).get(params.id);
   if (!provider || !isSignedWith(provider.secret, rawBody, headers))
     throw unauthorized('The signature is wrong or stale');
+  if (validationError) throw validationError;
   const refusal = await committerOf(db)({ ...body, packageId: provider.id });
   if (refusal) throw refusal;
   return {};

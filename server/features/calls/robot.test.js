@@ -372,6 +372,7 @@ test('a malformed, unsigned, stale or unknown callback is refused and changes no
     await provider.report(request, INTERESTED, () => ({})),
     await provider.report(request, INTERESTED, (_secret, id, body) => signedHeaders(newSigningSecret(), id, body)),
     await provider.report(request, INTERESTED, stale),
+    await provider.report(request, { result: 'nonsense' }, stale),
     await provider.report(request, { result: 'delivered' }),
     await provider.report(request, { ...INTERESTED, durationSec: -1 }),
     await provider.report({ ...request, callId: lead.id }, INTERESTED),
@@ -379,7 +380,7 @@ test('a malformed, unsigned, stale or unknown callback is refused and changes no
   ];
   assert.deepEqual(
     replies.map(({ status }) => status),
-    [401, 401, 401, 400, 400, 404, 404],
+    [401, 401, 401, 401, 400, 400, 404, 404],
   );
   assert.deepEqual([(await read(lead)).status, (await callsOf(lead))[0].state], ['cleansing', 'calling']);
 });

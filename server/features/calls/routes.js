@@ -113,6 +113,8 @@ export const routes = [
   route('POST', '/providers/:id/results', PUBLIC, "A provider reports a result, signed with the package's secret", {
     params: idParams,
     body: providerReportSchema,
+    // The signature is judged before the content.
+    options: { attachValidation: true },
     handle: receiveCallback,
   }),
 ];

@@ -9,7 +9,7 @@ import { claim, wakeJob } from '../../platform/scheduler.js';
 import { sendingJobs } from '../../platform/sending-jobs.js';
 import { toWatchers } from '../notices/audiences.js';
 import { pushRefresh } from '../notices/notify.js';
-import { noPackage, packagesInService, requirePackages } from '../packages/in-service.js';
+import { noPackage, requirePackages } from '../packages/in-service.js';
 import { loadProviders, noteProviderHealth, providerRequest } from '../packages/providers.js';
 import { recordUsage } from '../packages/usage.js';
 import { lookUpDoNotCall, refusalOfBar } from './do-not-call.js';
@@ -22,8 +22,6 @@ const BATCH_SIZE = 100;
 const TRIES = 18;
 const LONGEST_GAP_MS = 5 * MINUTE;
 const FORGOTTEN = { phone: null, text: null, dueAt: null };
-
-export const canSendSms = async (db, storeId) => (await packagesInService(db, 'sms')).has(storeId);
 
 /** The lock makes simultaneous senders count in turn, so the last SMS is drawn once. */
 async function lockPackageWithSms(tx, storeId) {

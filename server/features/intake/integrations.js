@@ -103,7 +103,7 @@ const withHealth = (db) =>
       sql`(select received_at from submissions where integration_id = integrations.id order by id desc limit 1)`.as(
         'lastReceivedAt',
       ),
-      sql`coalesce((select attempts is not null from webhook_deliveries
+      sql`webhook_url is not null and coalesce((select attempts is not null from webhook_deliveries
         where integration_id = integrations.id and state = 'pending' order by id limit 1), false)`.as(
         'isWebhookFailing',
       ),
