@@ -132,6 +132,8 @@ test('the console says why each call waits, and an admin pauses, cancels and hur
   await person.tap('Finished', 'tab');
   await person.sees('Has bought a car.');
   await person.screenshot('robot-finished');
+  await person.page.reload();
+  await person.sees('Has bought a car.');
 });
 
 test('a neglected lead is recalled, verified and reaches a second store with its whole story', async () => {

@@ -7,40 +7,72 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { RATING_TONES } from '../../constants/leadLooks';
 import { layout, space } from '../../constants/theme';
-import { useOpen } from '../../navigation/AreasContext';
 import { joinParts } from '../../utils/joinParts';
 import { useFormat } from '../../utils/useFormat';
 import { CallButtons, hasButtons } from './CallButtons';
 import { lookOf, standingOf } from './callLooks';
 
-export function CallRow({ call }) {
+function RatingBadge({ call }) {
   const { t } = useTranslation();
-  const open = useOpen();
+  return <Badge text={t('leads.ratingAndScore', call)} tone={RATING_TONES[call.rating]} />;
+}
+
+function Standing({ call }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <View style={styles.standing}>
+      <Text variant="strong" tone={lookOf(call).tone}>
+        {standingOf(call, { t, format })}
+      </Text>
+      {call.transcriptSummary && <Text lines={3}>{call.transcriptSummary}</Text>}
+    </View>
+  );
+}
+
+const lengthOf = ({ durationSec }, t) => durationSec > 0 && t('robot.seconds', { count: durationSec });
+const timeOf = (call, format) => format.relative(call.finishedAt ?? call.requestedAt);
+
+export const callColumns = (view, { t, format }) => [
+  {
+    title: t('robot.column.lead'),
+    flex: 3,
+    cell: (call) => [call.leadName, joinParts(call.sourceName, call.storeName)],
+  },
+  { title: t('robot.column.rating'), flex: 1.2, cell: (call) => <RatingBadge call={call} /> },
+  { title: t('robot.column.standing'), flex: 4, cell: (call) => <Standing call={call} /> },
+  {
+    title: t('robot.column.call'),
+    flex: 2.2,
+    cell: (call) => [t(`robot.purpose.${call.purpose}`), joinParts(timeOf(call, format), lengthOf(call, t))],
+  },
+  { width: view === 'waiting' ? 224 : 124, cell: (call) => <CallButtons call={call} /> },
+];
+
+export function CallRow({ call, onPress }) {
+  const { t } = useTranslation();
   const format = useFormat();
   const { icon, tone } = lookOf(call);
   const meta = joinParts(
     t(`robot.purpose.${call.purpose}`),
     call.sourceName,
     call.storeName,
-    call.durationSec > 0 && t('robot.seconds', { count: call.durationSec }),
-    format.relative(call.finishedAt ?? call.requestedAt),
+    lengthOf(call, t),
+    timeOf(call, format),
   );
 
   return (
     <Card testID="call-row">
-      <Touchable style={styles.row} onPress={() => open('Lead', { id: call.leadId })}>
+      <Touchable style={styles.row} onPress={onPress}>
         <TintedIcon name={icon} tone={tone} />
         <View style={[layout.grow, layout.tight]}>
           <View style={layout.row}>
             <Text variant="heading" lines={1} style={layout.grow}>
               {call.leadName}
             </Text>
-            <Badge text={t('leads.ratingAndScore', call)} tone={RATING_TONES[call.rating]} />
+            <RatingBadge call={call} />
           </View>
-          <Text variant="strong" tone={tone}>
-            {standingOf(call, { t, format })}
-          </Text>
-          {call.transcriptSummary && <Text lines={3}>{call.transcriptSummary}</Text>}
+          <Standing call={call} />
           <Text variant="caption">{meta}</Text>
         </View>
       </Touchable>
@@ -53,4 +85,7 @@ export function CallRow({ call }) {
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
+  standing: { flexShrink: 1, gap: space.xs },
+});

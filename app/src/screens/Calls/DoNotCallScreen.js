@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { doNotCallSchema } from '../../../../domain/schemas/packages';
 import { RowCard } from '../../components/Card';
@@ -48,16 +47,22 @@ function RemoveSheet({ phone, onClose }) {
   );
 }
 
-export function DoNotCallScreen() {
+export function DoNotCallScreen({ route, navigation }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const [q, setQ] = useState('');
-  const query = useDoNotCallList({ q });
+  const q = route.params?.q;
   return (
     <RecordListScreen
       title={t('screens.DoNotCall')}
-      query={{ ...query, items: query.items.map((entry) => ({ ...entry, id: entry.phone })) }}
-      toolbar={<SearchBar label={t('doNotCall.search')} initialText={q} onSearch={setQ} />}
+      query={useDoNotCallList({ q })}
+      keyOf={({ phone }) => phone}
+      toolbar={
+        <SearchBar
+          label={t('doNotCall.search')}
+          initialText={q}
+          onSearch={(text) => navigation.setParams({ q: text || undefined })}
+        />
+      }
       empty={{
         icon: 'hand-left-outline',
         title: t(q ? 'doNotCall.noMatch' : 'doNotCall.none'),
@@ -66,6 +71,10 @@ export function DoNotCallScreen() {
       editor={({ phone }, close) =>
         phone ? <RemoveSheet phone={phone} onClose={close} /> : <AddSheet onClose={close} />
       }
+      columns={[
+        { title: t('leads.field.phone'), cell: ({ phone }) => format.phone(phone) },
+        { title: t('doNotCall.added'), cell: ({ addedAt }) => format.dateTime(addedAt) },
+      ]}
       row={({ phone, addedAt }, remove) => (
         <RowCard
           icon="hand-left-outline"

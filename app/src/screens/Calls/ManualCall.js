@@ -14,6 +14,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { layout } from '../../constants/theme';
 import { useRecordManualCall } from '../../redux/endpoints/calls';
+import { useToast } from '../../redux/toast';
 import { useFormat } from '../../utils/useFormat';
 import { LeadBadges } from '../Leads/LeadBadges';
 
@@ -23,6 +24,8 @@ const DOUBLE_TAP_MS = 400;
 function Customer({ lead }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const toast = useToast();
+  const handOver = (address, failure) => void openURL(address).catch(() => toast(t(failure), 'red'));
   const canDial = lead.phone && !lead.doNotCall;
   return (
     <Card>
@@ -36,8 +39,13 @@ function Customer({ lead }) {
         </View>
       </View>
       <Banner tone={lead.doNotCall ? 'red' : 'grey'} text={t(`manualCleansing.why.${lead.why}`)} />
+      {!canDial && lead.email && (
+        <Text variant="strong" selectable>
+          {lead.email}
+        </Text>
+      )}
       <Fact label={t('leads.field.model')} value={lead.model} />
-      <Fact label={t('leads.field.budget')} value={lead.budget && format.money(lead.budget)} />
+      <Fact label={t('leads.field.budget')} value={lead.budget ? format.money(lead.budget) : null} />
       <Fact label={t('leads.field.source')} value={lead.sourceName} />
       {lead.notes && <Text lines={4}>{lead.notes}</Text>}
       {lead.unreachableCount > 0 && <Text tone="orange">{t('manualCleansing.lastTry')}</Text>}
@@ -47,11 +55,16 @@ function Customer({ lead }) {
           kind="success"
           icon="call"
           title={t('manualCleansing.dial', { phone: format.phone(lead.phone) })}
-          onPress={() => void openURL(`tel:${lead.phone}`)}
+          onPress={() => handOver(`tel:${lead.phone}`, 'leads.noDialer')}
         />
       )}
       {!canDial && lead.email && (
-        <Button large icon="mail" title={lead.email} onPress={() => void openURL(`mailto:${lead.email}`)} />
+        <Button
+          large
+          icon="mail"
+          title={t('manualCleansing.write')}
+          onPress={() => handOver(`mailto:${lead.email}`, 'manualCleansing.noMailApp')}
+        />
       )}
     </Card>
   );
@@ -103,6 +116,7 @@ export function ManualCall({ lead, subtitle, onDone, children }) {
       actions={<Button kind="link" title={t('manualCleansing.skip')} onPress={() => onDone(null)} />}
       footer={results}
       scroll
+      narrow
     >
       {children}
       <Customer lead={lead} />

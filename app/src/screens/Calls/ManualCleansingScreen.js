@@ -41,7 +41,7 @@ export function ManualCleansingScreen() {
     );
   }
   return (
-    <Screen title={t('screens.ManualCleansing')} scroll>
+    <Screen title={t('screens.ManualCleansing')} scroll narrow>
       {done}
       <Loaded query={query}>
         {() => (

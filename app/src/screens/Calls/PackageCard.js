@@ -8,45 +8,85 @@ import { layout } from '../../constants/theme';
 import { useFormat } from '../../utils/useFormat';
 import { KIND_LOOKS } from './callLooks';
 
-const STATUS_TONES = { active: 'green', upcoming: 'blue', used_up: 'red', expired: 'grey', stopped: 'grey' };
+const STATUS_TONES = {
+  active: 'green',
+  upcoming: 'blue',
+  used_up: 'red',
+  down: 'red',
+  expired: 'grey',
+  stopped: 'grey',
+};
+
+const hasAllowance = (bought, name) => bought[name] > 0 && (name === 'minutes' || bought.kind === 'work_number');
+const warningOn = ({ warnings }, name) => warnings.find((warning) => warning.startsWith(name));
+const usedText = (bought, name, { t, format }) =>
+  t('packages.used', { used: format.number(bought[`${name}Used`]), allowed: format.number(bought[name]) });
 
 function Allowance({ bought, name }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const [used, allowed] = [bought[`${name}Used`], bought[name]];
-  if (allowed === 0) return null;
+  if (!hasAllowance(bought, name)) return null;
   const label = t(`packages.field.${name}`);
-  const tone = bought.warnings.some((warning) => warning.startsWith(name)) ? 'orange' : 'blue';
   return (
     <View style={layout.tight}>
-      <Fact label={label} value={t('packages.used', { used: format.number(used), allowed: format.number(allowed) })} />
-      <ProgressBar label={label} value={used / allowed} tone={tone} />
+      <Fact label={label} value={usedText(bought, name, { t, format })} />
+      <ProgressBar
+        label={label}
+        value={bought[`${name}Used`] / bought[name]}
+        tone={warningOn(bought, name) ? 'orange' : 'blue'}
+      />
     </View>
   );
+}
+
+function StatusBadge({ bought: { status, downSince } }) {
+  const { t } = useTranslation();
+  const shown = downSince && status === 'active' ? 'down' : status;
+  return <Badge text={t(`packages.status.${shown}`)} tone={STATUS_TONES[shown]} />;
+}
+
+const warningText = (bought, warning, { t, format }) =>
+  t(`packages.warning.${warning}`, { day: format.day(bought.validTo) });
+
+export function packageColumns({ t, format }) {
+  const allowance = (name) => ({
+    title: t(`packages.field.${name}`),
+    flex: 2,
+    cell: (bought) =>
+      hasAllowance(bought, name) && [
+        usedText(bought, name, { t, format }),
+        warningOn(bought, name) && warningText(bought, warningOn(bought, name), { t, format }),
+      ],
+  });
+  return [
+    {
+      title: t('packages.field.storeId'),
+      flex: 3,
+      cell: ({ storeName, kind }) => [storeName ?? t('packages.pool'), t(`packages.kind.${kind}`)],
+    },
+    { title: t('common.status'), flex: 1.2, cell: (bought) => <StatusBadge bought={bought} /> },
+    allowance('minutes'),
+    allowance('sms'),
+    { title: t('packages.field.validTo'), flex: 1.4, cell: ({ validTo }) => format.day(validTo) },
+  ];
 }
 
 export function PackageCard({ bought, onPress, children }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const isDown = bought.downSince && bought.status === 'active';
   return (
     <RowCard
       {...KIND_LOOKS[bought.kind]}
       title={t(`packages.kind.${bought.kind}`)}
       details={[bought.storeName ?? t('packages.pool'), t('packages.until', { day: format.day(bought.validTo) })]}
-      aside={
-        <Badge
-          text={t(`packages.status.${isDown ? 'down' : bought.status}`)}
-          tone={isDown ? 'red' : STATUS_TONES[bought.status]}
-        />
-      }
+      aside={<StatusBadge bought={bought} />}
       onPress={onPress}
     >
       <Allowance bought={bought} name="minutes" />
-      {bought.kind === 'work_number' && <Allowance bought={bought} name="sms" />}
+      <Allowance bought={bought} name="sms" />
       {bought.warnings.map((warning) => (
         <Text key={warning} variant="strong" tone="orange">
-          {t(`packages.warning.${warning}`, { day: format.day(bought.validTo) })}
+          {warningText(bought, warning, { t, format })}
         </Text>
       ))}
       {children}

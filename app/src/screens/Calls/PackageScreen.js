@@ -104,7 +104,7 @@ export function PackageScreen({ route }) {
   );
 
   return (
-    <Screen title={t('screens.Package')} actions={edit} scroll>
+    <Screen title={t('screens.Package')} actions={edit} scroll narrow>
       <Loaded query={query}>
         {(bought) => (
           <>

@@ -4,7 +4,8 @@ import { RecordListScreen } from '../../components/RecordListScreen';
 import { useOpen } from '../../navigation/AreasContext';
 import { usePackages } from '../../redux/endpoints/calls';
 import { useProfile } from '../../redux/session';
-import { PackageCard } from './PackageCard';
+import { useFormat } from '../../utils/useFormat';
+import { PackageCard, packageColumns } from './PackageCard';
 import { PackageSheet, SecretSheet } from './PackageSheets';
 
 function AddPackage({ onClose }) {
@@ -22,6 +23,7 @@ function AddPackage({ onClose }) {
 export function PackagesScreen() {
   const { t } = useTranslation();
   const open = useOpen();
+  const format = useFormat();
   const { role } = useProfile();
   return (
     <RecordListScreen
@@ -31,7 +33,12 @@ export function PackagesScreen() {
       canAdd={role === 'admin'}
       empty={{ icon: 'call-outline', title: t('packages.none'), hint: t(`packages.noneHint.${role}`) }}
       editor={(_new, close) => <AddPackage onClose={close} />}
-      row={(bought) => <PackageCard bought={bought} onPress={() => open('Package', { id: bought.id })} />}
+      pressOf={({ id }) =>
+        () =>
+          open('Package', { id })
+        }
+      row={(bought, onPress) => <PackageCard bought={bought} onPress={onPress} />}
+      columns={packageColumns({ t, format })}
     />
   );
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Card, Fact } from '../../components/Card';
@@ -9,6 +8,7 @@ import { Tiles } from '../../components/Tiles';
 import { colors, layout, radius, tones } from '../../constants/theme';
 import { useRobotResults } from '../../redux/endpoints/calls';
 import { useFormat } from '../../utils/useFormat';
+import { usePeriod } from '../../utils/usePeriod';
 import { CALL_LOOKS, resultName } from './callLooks';
 
 const PERIODS = [7, 30, 90];
@@ -47,10 +47,11 @@ function SourceResults({ source: { sourceName, calls, results } }) {
 
 function StoreChecks({ store }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const tiles = [
-    { label: t('robot.checks.contacted'), value: store.contacted, tone: 'green' },
-    { label: t('robot.checks.notContacted'), value: store.notContacted, tone: 'red' },
-    { label: t('robot.checks.followUps'), value: store.followUps, tone: 'blue' },
+    { label: t('robot.checks.contacted'), value: format.number(store.contacted), tone: 'green' },
+    { label: t('robot.checks.notContacted'), value: format.number(store.notContacted), tone: 'red' },
+    { label: t('robot.checks.followUps'), value: format.number(store.followUps), tone: 'blue' },
   ];
   return (
     <View style={layout.tight}>
@@ -67,7 +68,7 @@ function StoreChecks({ store }) {
 
 export function RobotResults() {
   const { t } = useTranslation();
-  const [days, setDays] = useState(30);
+  const [days, setDays] = usePeriod(PERIODS);
   const periods = PERIODS.map((count) => ({ value: count, label: t('robot.lastDays', { count }) }));
   return (
     <ScrollView contentContainerStyle={layout.content} tabIndex={0}>

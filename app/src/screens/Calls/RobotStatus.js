@@ -6,7 +6,8 @@ import { useOpen } from '../../navigation/AreasContext';
 import { useProfile } from '../../redux/session';
 import { useFormat } from '../../utils/useFormat';
 
-export const countText = ({ counts, countLimit }, name) => `${counts[name]}${counts[name] >= countLimit ? '+' : ''}`;
+export const countText = ({ counts, countLimit }, name, format) =>
+  `${format.number(counts[name])}${counts[name] >= countLimit ? '+' : ''}`;
 
 /** Whatever keeps the robot from calling, and the way to the leads that need a person. */
 export function RobotStatus({ robot }) {
@@ -38,7 +39,9 @@ export function RobotStatus({ robot }) {
         icon="person-outline"
         tone={robot.counts.manual > 0 ? 'orange' : 'grey'}
         title={t('screens.ManualCleansing')}
-        details={[t('manualCleansing.waiting', { count: robot.counts.manual, shown: countText(robot, 'manual') })]}
+        details={[
+          t('manualCleansing.waiting', { count: robot.counts.manual, shown: countText(robot, 'manual', format) }),
+        ]}
         onPress={() => open('ManualCleansing')}
       />
     </>

@@ -14,17 +14,13 @@ import { Tabs } from '../../components/Tabs';
 import { Text } from '../../components/Text';
 import { layout } from '../../constants/theme';
 import { useOpen } from '../../navigation/AreasContext';
-import { useDeliveries, useResendDelivery, useResendUndelivered } from '../../redux/endpoints/intake';
+import { useDeliveries, useIntegration, useResendDelivery, useResendUndelivered } from '../../redux/endpoints/intake';
 import { useToast } from '../../redux/toast';
 import { joinParts } from '../../utils/joinParts';
 import { useFormat } from '../../utils/useFormat';
 import { DELIVERY_TONES } from './looks';
 import { useRefetchWhile } from './useRefetchWhile';
-
-const REFRESH_MS = 2000;
-
-export const answerOf = ({ status, reply }, t) =>
-  joinParts(status ? t('deliveries.answered', { status }) : t('deliveries.unanswered'), reply);
+import { answerOf } from './words';
 
 function DeliverySheet({ delivery: { id, leadId, payload, attempts }, onClose }) {
   const { t } = useTranslation();
@@ -58,36 +54,62 @@ function DeliverySheet({ delivery: { id, leadId, payload, attempts }, onClose })
   );
 }
 
-function DeliveryRow({ delivery: { payload, state, attemptCount, attempts, dueAt }, onPress }) {
+function StateBadge({ delivery: { state } }) {
+  const { t } = useTranslation();
+  return <Badge text={t(`deliveries.state.${state}`)} tone={DELIVERY_TONES[state]} />;
+}
+
+function triesOf({ attemptCount, attempts: [latest], dueAt }, { t, format }) {
+  const answer = latest && answerOf({ status: latest.status }, t);
+  return [
+    joinParts(t('deliveries.attempts', { count: attemptCount }), answer),
+    dueAt && attemptCount > 0 && t('deliveries.nextTry', { when: format.dateTime(dueAt) }),
+  ];
+}
+
+function DeliveryList({ query, onOpen }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const status = attempts[0]?.status;
+  const timeOf = ({ payload }) => format.dateTime(payload.timestamp);
   return (
-    <RowCard
-      title={payload.type}
-      details={[
-        joinParts(format.dateTime(payload.timestamp), payload.data.externalId),
-        joinParts(t('deliveries.attempts', { count: attemptCount }), status && t('deliveries.answered', { status })),
-        dueAt && attemptCount > 0 && t('deliveries.nextTry', { when: format.dateTime(dueAt) }),
+    <PagedList
+      query={query}
+      empty={<Empty icon="paper-plane-outline" title={t('deliveries.none')} hint={t('deliveries.noneHint')} />}
+      pressOf={({ id }) =>
+        () =>
+          onOpen(id)
+        }
+      row={(delivery, onPress) => (
+        <RowCard
+          title={delivery.payload.type}
+          details={[joinParts(timeOf(delivery), delivery.payload.data.externalId), ...triesOf(delivery, { t, format })]}
+          aside={<StateBadge delivery={delivery} />}
+          onPress={onPress}
+        />
+      )}
+      columns={[
+        { title: t('deliveries.event'), flex: 2, cell: ({ payload }) => payload.type },
+        { title: t('intake.field.externalId'), flex: 2, cell: ({ payload }) => payload.data.externalId },
+        { title: t('common.status'), cell: (delivery) => <StateBadge delivery={delivery} /> },
+        { title: t('deliveries.tries'), flex: 2.5, cell: (delivery) => triesOf(delivery, { t, format }) },
+        { title: t('deliveries.happened'), flex: 1.5, cell: timeOf },
       ]}
-      aside={<Badge text={t(`deliveries.state.${state}`)} tone={DELIVERY_TONES[state]} />}
-      onPress={onPress}
     />
   );
 }
 
-export function DeliveriesScreen({ route: { params } }) {
+export function DeliveriesScreen({ route: { params }, navigation }) {
   const { t } = useTranslation();
   const toast = useToast();
-  const [state, setState] = useState('');
+  const state = DELIVERY_STATES.find((name) => name === params.state) ?? '';
   const [openedId, setOpenedId] = useState(null);
   const query = useDeliveries({ id: params.id, state });
+  const { data: integration } = useIntegration({ id: params.id });
   const resendAll = useResendUndelivered();
   const opened = query.items.find(({ id }) => id === openedId);
   useRefetchWhile(
     query.items.some((delivery) => delivery.state === 'pending'),
     query,
-    REFRESH_MS,
   );
 
   const footer = query.items.some((delivery) => delivery.state !== 'delivered') && (
@@ -100,17 +122,13 @@ export function DeliveriesScreen({ route: { params } }) {
     />
   );
   return (
-    <Screen title={t('screens.Deliveries')} footer={footer}>
+    <Screen title={t('screens.Deliveries')} subtitle={integration?.name} footer={footer}>
       <Tabs
         options={['', ...DELIVERY_STATES].map((value) => ({ value, label: t(`deliveries.state.${value || 'all'}`) }))}
         value={state}
-        onChange={setState}
+        onChange={(chosen) => navigation.setParams({ state: chosen || undefined })}
       />
-      <PagedList
-        query={query}
-        empty={<Empty icon="paper-plane-outline" title={t('deliveries.none')} hint={t('deliveries.noneHint')} />}
-        row={(delivery) => <DeliveryRow delivery={delivery} onPress={() => setOpenedId(delivery.id)} />}
-      />
+      <DeliveryList query={query} onOpen={setOpenedId} />
       {opened && <DeliverySheet delivery={opened} onClose={() => setOpenedId(null)} />}
     </Screen>
   );

@@ -17,7 +17,7 @@ import { useProfile } from '../../redux/session';
 import { useFormat } from '../../utils/useFormat';
 import { useDownload } from '../../utils/useTransfers';
 import { ColumnsCard, ImportPreview, RowProblems } from './ImportPreview';
-import { IMPORT_TONES } from './looks';
+import { IMPORT_TONES, isUnderWay } from './looks';
 import { OutcomeTiles } from './OutcomeTiles';
 import { useRefetchWhile } from './useRefetchWhile';
 
@@ -116,10 +116,11 @@ export function ImportScreen({ route }) {
   const { t } = useTranslation();
   const query = useImport({ id: route.params.id });
   const { data } = query;
-  useRefetchWhile(['checking', 'running'].includes(data?.status), query);
+  useRefetchWhile(Boolean(data) && isUnderWay(data), query);
   return (
     <Screen
       scroll
+      narrow
       title={data?.fileName ?? t('screens.Import')}
       subtitle={data && t('imports.rows', { count: data.total })}
       footer={data && <Actions fileImport={data} />}

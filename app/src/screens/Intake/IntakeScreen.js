@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../components/Badge';
 import { RowCard } from '../../components/Card';
 import { PagedList } from '../../components/PagedList';
 import { Empty } from '../../components/QueryStates';
@@ -9,8 +8,8 @@ import { Tabs } from '../../components/Tabs';
 import { useOpen } from '../../navigation/AreasContext';
 import { useIntegrations } from '../../redux/endpoints/intake';
 import { useFormat } from '../../utils/useFormat';
+import { HealthBadge } from './HealthBadge';
 import { IntegrationSheet } from './IntegrationSheet';
-import { HEALTH_TONES, healthOf } from './looks';
 import { SourceAccounts } from './SourceAccounts';
 import { SubmissionList } from './SubmissionsScreen';
 
@@ -18,28 +17,39 @@ function IntegrationList() {
   const { t } = useTranslation();
   const format = useFormat();
   const open = useOpen();
+  const badgeOf = (integration) => <HealthBadge integration={integration} />;
   return (
     <PagedList
       query={useIntegrations()}
       empty={<Empty icon="git-network-outline" title={t('integrations.none')} hint={t('integrations.noneHint')} />}
-      row={(integration) => {
-        const { id, name, sourceName, lastReceivedAt, mailbox } = integration;
-        const health = healthOf(integration);
-        return (
-          <RowCard
-            icon={mailbox ? 'mail-outline' : 'git-network-outline'}
-            title={name}
-            details={[
-              sourceName,
-              lastReceivedAt
-                ? t('integrations.lastLead', { when: format.relative(lastReceivedAt) })
-                : t('integrations.nothingYet'),
-            ]}
-            aside={<Badge text={t(`integrations.health.${health}`)} tone={HEALTH_TONES[health]} />}
-            onPress={() => open('Integration', { id })}
-          />
-        );
-      }}
+      pressOf={({ id }) =>
+        () =>
+          open('Integration', { id })
+        }
+      row={(integration, onPress) => (
+        <RowCard
+          icon={integration.mailbox ? 'mail-outline' : 'git-network-outline'}
+          title={integration.name}
+          details={[
+            integration.sourceName,
+            integration.lastReceivedAt
+              ? t('integrations.lastLead', { when: format.relative(integration.lastReceivedAt) })
+              : t('integrations.nothingYet'),
+          ]}
+          aside={badgeOf(integration)}
+          onPress={onPress}
+        />
+      )}
+      columns={[
+        { title: t('common.name'), flex: 2, cell: ({ name, mailbox }) => [name, mailbox?.account] },
+        { title: t('leads.field.source'), flex: 2, cell: ({ sourceName }) => sourceName },
+        { title: t('common.status'), cell: badgeOf },
+        {
+          title: t('integrations.lastReceived'),
+          cell: ({ lastReceivedAt }) =>
+            lastReceivedAt ? format.relative(lastReceivedAt) : t('integrations.nothingYet'),
+        },
+      ]}
     />
   );
 }
@@ -48,7 +58,7 @@ const TABS = { sources: SourceAccounts, integrations: IntegrationList, log: Subm
 
 export function IntakeScreen({ route, navigation }) {
   const { t } = useTranslation();
-  const tab = route.params?.tab in TABS ? route.params.tab : 'sources';
+  const tab = Object.hasOwn(TABS, route.params?.tab) ? route.params.tab : 'sources';
   const Content = TABS[tab];
   return (
     <Screen

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge } from '../../components/Badge';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card, Fact } from '../../components/Card';
@@ -22,12 +21,13 @@ import {
 } from '../../redux/endpoints/intake';
 import { useFormat } from '../../utils/useFormat';
 import { ConfirmButton } from './ConfirmButton';
-import { answerOf } from './DeliveriesScreen';
+import { HealthBadge } from './HealthBadge';
 import { IntegrationSheet } from './IntegrationSheet';
 import { HEALTH_TONES, healthOf } from './looks';
 import { MailboxCard } from './MailboxCard';
 import { CurlLine, SecretsSheet, useServerAddress } from './SecretsSheet';
 import { useRefetchWhile } from './useRefetchWhile';
+import { answerOf } from './words';
 
 function StatusCard({ integration }) {
   const { t } = useTranslation();
@@ -37,10 +37,7 @@ function StatusCard({ integration }) {
   const { id, name, paused, lastReceivedAt, quietAfterHours } = integration;
   const health = healthOf(integration);
   return (
-    <Card
-      title={t('integrations.status')}
-      action={<Badge text={t(`integrations.health.${health}`)} tone={HEALTH_TONES[health]} />}
-    >
+    <Card title={t('common.status')} action={<HealthBadge integration={integration} />}>
       {health !== 'live' && (
         <Banner tone={HEALTH_TONES[health]} text={t(`integrations.trouble.${health}`, { count: quietAfterHours })} />
       )}
@@ -161,6 +158,7 @@ export function IntegrationScreen({ route }) {
   return (
     <Screen
       scroll
+      narrow
       title={data?.name ?? t('screens.Integration')}
       actions={
         data && (

@@ -50,6 +50,7 @@ export function IntegrationSheet({ integration, onClose }) {
         hint={t('integrations.webhookUrlHint')}
         inputMode="url"
         autoCapitalize="none"
+        autoCorrect={false}
       />
       <NumberField
         form={form}

@@ -25,15 +25,15 @@ function MailboxSheet({ id, mailbox, onClose }) {
   const field = (name) => ({ form, name, label: t(`integrations.mailbox.${name}`) });
   return (
     <EditSheet form={form} title={t('integrations.mailbox.title')} onClose={onClose}>
-      <TextField {...field('host')} inputMode="url" autoCapitalize="none" />
-      <NumberField {...field('port')} />
+      <TextField {...field('host')} inputMode="url" autoCapitalize="none" autoCorrect={false} />
       <ChipsField
         {...field('security')}
         options={MAILBOX_SECURITIES.map((value) => ({ value, label: t(`integrations.mailbox.securities.${value}`) }))}
       />
-      <TextField {...field('account')} inputMode="email" autoCapitalize="none" />
+      <NumberField {...field('port')} hint={t('integrations.mailbox.portHint')} />
+      <TextField {...field('account')} inputMode="email" autoCapitalize="none" autoCorrect={false} />
       <PasswordField {...field('password')} hint={mailbox && t('integrations.mailbox.passwordHint')} />
-      <TextField {...field('folder')} autoCapitalize="none" />
+      <TextField {...field('folder')} autoCapitalize="none" autoCorrect={false} />
     </EditSheet>
   );
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { dayOf, shiftDay } from '../../../../domain/calendar';
@@ -12,6 +11,7 @@ import { layout } from '../../constants/theme';
 import { useOpen } from '../../navigation/AreasContext';
 import { useSourceAccounts } from '../../redux/endpoints/intake';
 import { useFormat } from '../../utils/useFormat';
+import { usePeriod } from '../../utils/usePeriod';
 import { OutcomeTiles } from './OutcomeTiles';
 
 const PERIODS_IN_DAYS = [1, 7, 30];
@@ -63,7 +63,7 @@ function AccountCard({ account, from }) {
 export function SourceAccounts() {
   const { t } = useTranslation();
   const { timeZone } = useFormat();
-  const [days, setDays] = useState(30);
+  const [days, setDays] = usePeriod(PERIODS_IN_DAYS);
   const from = shiftDay(dayOf(new Date(), timeZone), 1 - days);
   return (
     <ScrollView contentContainerStyle={layout.content} tabIndex={0}>

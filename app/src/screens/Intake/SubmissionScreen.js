@@ -17,7 +17,7 @@ import { useOpen } from '../../navigation/AreasContext';
 import { useReplaySubmission, useSubmission } from '../../redux/endpoints/intake';
 import { useFormat } from '../../utils/useFormat';
 import { OUTCOME_TONES } from './looks';
-import { titleOf } from './SubmissionsScreen';
+import { titleOf } from './words';
 
 const TEXT_FIELDS = {
   name: {},
@@ -141,7 +141,7 @@ export function SubmissionScreen({ route }) {
     )
   );
   return (
-    <Screen scroll title={data ? titleOf(data, t) : t('screens.Submission')} footer={footer}>
+    <Screen scroll narrow title={data ? titleOf(data, t) : t('screens.Submission')} footer={footer}>
       <Loaded query={query}>{(submission) => <Details submission={submission} />}</Loaded>
     </Screen>
   );

@@ -17,6 +17,8 @@ export const HEALTH_TONES = {
   live: 'green',
 };
 
+export const isUnderWay = ({ status }) => ['checking', 'running'].includes(status);
+
 /** The one thing that most needs saying about an integration. */
 export function healthOf({ paused, mailbox, isWebhookFailing, isQuiet, keyEnding }) {
   if (paused) return 'paused';

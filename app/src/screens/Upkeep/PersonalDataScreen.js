@@ -69,7 +69,7 @@ export function PersonalDataScreen({ route, navigation }) {
   const query = useCustomerLeads({ id });
 
   return (
-    <Screen title={t('screens.PersonalData')} subtitle={query.data?.items[0].name} scroll>
+    <Screen title={t('screens.PersonalData')} subtitle={query.data?.items[0].name} scroll narrow>
       <Loaded query={query}>
         {({ items: leads }) => (
           <>
