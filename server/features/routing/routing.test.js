@@ -187,6 +187,7 @@ test('a rejected transfer needs a reason and changes nothing, and a pointless on
 
   const pending = async () => idsOf(await manager.list('/approvals?status=pending'));
   await recall(leads[1]);
+  assert.equal((await team[1].list('/notices'))[0].type, 'lead.transfer_lapsed');
   await one(manager, 'assign', leads[2], { ownerId: team[1].id });
   assert.deepEqual(await pending(), [asked[3].id]);
   await manager.post(`/users/${team[1].id}/inherit`, { toUserId: manager.id });

@@ -9,6 +9,8 @@ import { assignLead, holdActiveUser } from '../leads/assigning.js';
 import { reopenLeads } from '../leads/closing.js';
 import { indexContacts } from '../leads/contact-index.js';
 import { changeLeads } from '../leads/lead-batch.js';
+import { toUser } from '../notices/audiences.js';
+import { notify } from '../notices/notify.js';
 
 const TRANSFER = 'transfer';
 const pendingTransfers = (query) => query.where('type', '=', TRANSFER).where('status', '=', 'pending');
@@ -71,9 +73,16 @@ export async function withdrawMootTransfers(tx, events) {
     .where(isAny('storeId', distinct(events.map(({ storeId }) => storeId))))
     .execute();
   const moot = requests.filter((request) => events.some((event) => IS_MOOT[event.type](event, request)));
-  if (moot.length > 0)
-    await tx
-      .deleteFrom('approvals')
-      .where(isAny('id', idsOf(moot)))
-      .execute();
+  if (moot.length === 0) return;
+  await tx
+    .deleteFrom('approvals')
+    .where(isAny('id', idsOf(moot)))
+    .execute();
+
+  // After a recall nothing else would answer whoever asked.
+  const lapsed = moot.filter(({ refId }) => events.some(({ recalledId }) => recalledId === refId));
+  await notify(
+    tx,
+    lapsed.map(({ requesterId }) => ({ to: [toUser(requesterId)], type: 'lead.transfer_lapsed', data: {} })),
+  );
 }

@@ -9,7 +9,31 @@ import { useContributions } from '../../navigation/AreasContext';
 import { useProfile } from '../../redux/session';
 import { useToast } from '../../redux/toast';
 
-const REFUSALS_SHOWN = 50;
+const NAMES_SHOWN = 20;
+
+/** Says which leads were left out, under each reason. */
+function RefusalsSheet({ results, leads, onClose }) {
+  const { t } = useTranslation();
+  const refused = results.filter(({ ok }) => !ok);
+  const nameOf = ({ leadId }) => leads.find(({ id }) => id === leadId)?.name;
+  return (
+    <Sheet title={t('bulk.report', { done: results.length - refused.length, count: results.length })} onClose={onClose}>
+      {[...new Set(refused.map(({ message }) => message))].map((reason) => {
+        const alike = refused.filter(({ message }) => message === reason);
+        const names = alike.slice(0, NAMES_SHOWN).map(nameOf).join(', ');
+        const count = alike.length - NAMES_SHOWN;
+        return (
+          <View key={reason}>
+            <Text variant="strong" tone="red">
+              {translateMessage(reason)}
+            </Text>
+            <Text>{count > 0 ? t('bulk.namesAndMore', { names, count }) : names}</Text>
+          </View>
+        );
+      })}
+    </Sheet>
+  );
+}
 
 /**
  * A button for each of the areas' `bulkActions` that suits any of the leads. An action is
@@ -28,8 +52,7 @@ export function BulkActions({ leads, onDone }) {
 
   function finish({ results }) {
     setChosen(null);
-    const refused = results.filter(({ ok }) => !ok);
-    if (refused.length > 0) return setReport({ refused, count: results.length });
+    if (results.some(({ ok }) => !ok)) return setReport(results);
     toast(t(`bulk.${chosen.name}.done`, { count: results.length }));
     onDone?.();
   }
@@ -53,22 +76,7 @@ export function BulkActions({ leads, onDone }) {
         </Gate>
       ))}
       {chosen && <chosen.Sheet leads={leads} onDone={finish} onClose={() => setChosen(null)} />}
-      {report && (
-        <Sheet
-          title={t('bulk.report', { done: report.count - report.refused.length, count: report.count })}
-          onClose={closeReport}
-        >
-          {report.refused.slice(0, REFUSALS_SHOWN).map(({ leadId, message }) => (
-            <View key={leadId}>
-              <Text variant="strong">{leads.find(({ id }) => id === leadId)?.name}</Text>
-              <Text tone="red">{translateMessage(message)}</Text>
-            </View>
-          ))}
-          {report.refused.length > REFUSALS_SHOWN && (
-            <Text variant="caption">{t('bulk.moreRefused', { count: report.refused.length - REFUSALS_SHOWN })}</Text>
-          )}
-        </Sheet>
-      )}
+      {report && <RefusalsSheet results={report} leads={leads} onClose={closeReport} />}
     </>
   );
 }

@@ -5,7 +5,7 @@ import { LEAD_FIELDS } from '../../../../domain/schemas/leads';
 import { WhenLoaded } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextFields';
 import { randomId } from '../../lib/randomId';
-import { useOutbox } from '../../redux/outbox';
+import { useOutbox, useUnsentLead } from '../../redux/outbox';
 import { useSaveChange } from '../Offline/useSaveChange';
 import { LeadFormScreen } from './LeadFormScreen';
 import { useLeadForm } from './useLeadForm';
@@ -46,10 +46,11 @@ function LeadEditor({ lead, parked }) {
 export function LeadEditScreen({ route: { params } }) {
   const { t } = useTranslation();
   const query = useLeadAsEdited(params.id);
+  const lead = useUnsentLead(params.id) ?? query.data;
   const parked = useOutbox().find(({ id }) => id === params.entryId);
   return (
-    <WhenLoaded title={t('screens.LeadEdit')} queries={[query]}>
-      {() => <LeadEditor lead={query.data} parked={parked} />}
+    <WhenLoaded title={t('screens.LeadEdit')} queries={[{ ...query, data: lead }]}>
+      {() => <LeadEditor lead={lead} parked={parked} />}
     </WhenLoaded>
   );
 }

@@ -13,6 +13,7 @@ import { useOpen } from '../../navigation/AreasContext';
 import { useLeads } from '../../redux/endpoints/leads';
 import { useOutbox } from '../../redux/outbox';
 import { useProfile } from '../../redux/session';
+import { useSelection } from '../../utils/useSelection';
 import { OutboxStrip } from '../Offline/OutboxStrip';
 import { UnsentCard } from '../Offline/UnsentCard';
 import { BulkActions } from './BulkActions';
@@ -20,7 +21,6 @@ import { ActiveFilters, FILTER_NAMES, FilterSheet } from './LeadFilters';
 import { LeadRow } from './LeadRow';
 import { LeadTableRow, useLeadColumns } from './LeadTable';
 import { searchSavedLeads } from './savedLeads';
-import { useLeadSelection } from './useLeadSelection';
 
 // Scrolling draws only the rows that enter. Each load redraws the others through `asOf`, so their times move on.
 const [CardRow, TableRow] = [memo(LeadRow), memo(LeadTableRow)];
@@ -41,7 +41,7 @@ export function LeadListScreen({ title, views }) {
   const columns = useLeadColumns();
   const { view = views[0], ...filters } = useRoute().params ?? {};
   const leads = useLeadList(view, filters);
-  const selection = useLeadSelection(view);
+  const selection = useSelection();
   const { role } = useProfile();
   const [isFiltering, setFiltering] = useState(false);
   const filterCount = FILTER_NAMES.filter((name) => filters[name]).length;
@@ -50,6 +50,10 @@ export function LeadListScreen({ title, views }) {
   const unsent = useOutbox().filter(({ kind }) => kind === 'lead' && isEverything);
 
   const narrow = (params) => navigation.setParams(params);
+  function showView(chosen) {
+    selection.clear();
+    narrow({ view: chosen });
+  }
   const add = <Button icon="add" title={t('common.add')} onPress={() => open('LeadEntry')} />;
   const rowProps = { asOf: leads.fulfilledTimeStamp, selection: role === 'consultant' ? undefined : selection };
   const count =
@@ -89,7 +93,7 @@ export function LeadListScreen({ title, views }) {
       <Tabs
         options={views.map((value) => ({ value, label: t(`leads.view.${value}`, { context: role }) }))}
         value={view}
-        onChange={(value) => narrow({ view: value })}
+        onChange={showView}
       />
       <SearchBar label={t('leads.search')} initialText={filters.q} onSearch={(q) => narrow({ q: q || undefined })}>
         <IconButton

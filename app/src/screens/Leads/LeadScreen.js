@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { layout } from '../../constants/theme';
 import { useOpen } from '../../navigation/AreasContext';
 import { useFollowUpForm } from '../../redux/followUpForm';
+import { useUnsentLead } from '../../redux/outbox';
 import { useProfile } from '../../redux/session';
 import { joinParts } from '../../utils/joinParts';
 import { useIsWide } from '../../utils/useIsWide';
@@ -17,12 +18,14 @@ import { savedLeads } from './savedLeads';
 import { useLeadAsEdited } from './useLeadAsEdited';
 import { isErased, WholeLead } from './WholeLead';
 
+const isRefusal = (error) => [403, 404].includes(error?.status);
+
 /** Enough to call and log where the whole lead cannot be had: its unsent entry, or its row in a saved list. */
-function useOutline(id, { data, error, unsent }) {
+function useOutline(id, { data, error }) {
   const { store } = useProfile();
-  const entry = unsent.find(({ kind }) => kind === 'lead');
-  if (entry) return { ...entry.fields, id, status: 'new', storeId: entry.fields.storeId ?? store?.id };
-  return !data && error?.code === 'offline' ? savedLeads().find((lead) => lead.id === id) : undefined;
+  const unsent = useUnsentLead(id);
+  if (unsent) return { ...unsent, storeId: unsent.storeId ?? store?.id };
+  return !data && error && !isRefusal(error) ? savedLeads().find((lead) => lead.id === id) : undefined;
 }
 
 export function LeadScreen({ route }) {
@@ -32,7 +35,7 @@ export function LeadScreen({ route }) {
   const openFollowUp = useFollowUpForm();
   const query = useLeadAsEdited(route.params.id);
   const outline = useOutline(route.params.id, query);
-  const whole = [403, 404].includes(query.error?.status) ? undefined : query.data;
+  const whole = isRefusal(query.error) ? undefined : query.data;
   const lead = outline ?? whole;
 
   const canLog = lead && canMove(lead, 'followUp');
@@ -50,8 +53,11 @@ export function LeadScreen({ route }) {
       )}
     </View>
   );
-  const edit = whole && !isErased(whole) && (
-    <IconButton icon="pencil" label={t('screens.LeadEdit')} onPress={() => open('LeadEdit', { id: whole.id })} />
+  const entry = query.unsent.find(({ kind }) => kind === 'lead');
+  const openEditor = () =>
+    entry?.refusal ? open('LeadEntry', { entryId: lead.id }) : open('LeadEdit', { id: lead.id });
+  const edit = (entry || (whole && !isErased(whole))) && (
+    <IconButton icon="pencil" label={t('screens.LeadEdit')} onPress={openEditor} />
   );
 
   return (
@@ -67,8 +73,8 @@ export function LeadScreen({ route }) {
       footer={!isWide && contact}
       scroll
     >
-      {query.unsent.map((entry) => (
-        <UnsentCard key={entry.id} entry={entry} onPress={() => open('Outbox')} />
+      {query.unsent.map((each) => (
+        <UnsentCard key={each.id} entry={each} onPress={() => open('Outbox')} />
       ))}
       {outline ? (
         <>

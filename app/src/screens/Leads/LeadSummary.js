@@ -11,6 +11,8 @@ import { describeRatingRule, signed } from '../Rules/wording';
 import { LeadBadges } from './LeadBadges';
 import { useStanding } from './useStanding';
 
+const FITS_THE_HEADER = 20;
+
 /** `lastNoted` is the timeline's latest follow-up with a note. */
 export function LeadSummary({ lead, lastNoted }) {
   const { t } = useTranslation();
@@ -51,6 +53,7 @@ export function LeadFacts({ lead }) {
   const { t } = useTranslation();
   const format = useFormat();
   const facts = {
+    name: lead.name.length > FITS_THE_HEADER ? lead.name : null,
     phone: [lead.phone, ...(lead.otherPhones ?? [])].filter(Boolean).map(format.phone).join('\n'),
     email: lead.email,
     model: lead.model,

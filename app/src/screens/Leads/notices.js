@@ -11,5 +11,6 @@ export const LEAD_NOTICES = {
   'lead.recalled': saying('arrow-undo', 'red', 'recalled'),
   'lead.enquired': saying('repeat', 'blue', 'enquired'),
   'lead.entered_again': saying('copy', 'blue', 'enteredAgain'),
+  'lead.transfer_lapsed': saying('arrow-undo', 'grey', 'transferLapsed'),
   'lead.followed_up_in_time': saying('time', 'orange', 'inTime'),
 };

@@ -5,6 +5,9 @@ import { useFormat } from '../../utils/useFormat';
 
 const hasPassed = (time) => Boolean(time) && new Date(time) <= new Date();
 
+export const describePoolReason = ({ poolReason, status, phone }, t) =>
+  t(`leads.poolReason.${poolReason ?? (status === 'cleansing' && !phone ? 'no_phone' : status)}`);
+
 /** What the lead is waiting for, as `{ text, tone }`: its deadline in a store, its reason and age in the pool. */
 export function useStanding(lead) {
   const { t } = useTranslation();
@@ -17,6 +20,6 @@ export function useStanding(lead) {
   if (dueAt) return { text: t('leads.due', { when: relative(dueAt) }), tone: 'grey' };
   if (!isOpen(lead))
     return { text: joinParts(t(`leads.closed.${lead.status}`, { when }), lead.lostReason), tone: 'grey' };
-  const reason = t(`leads.poolReason.${lead.poolReason ?? lead.status}`);
+  const reason = describePoolReason(lead, t);
   return { text: joinParts(reason, when), tone: lead.status === 'cleansing' ? 'grey' : 'orange' };
 }

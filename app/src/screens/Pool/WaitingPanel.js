@@ -5,6 +5,7 @@ import { useWaitingLeads } from '../../redux/endpoints/routing';
 import { useProfile } from '../../redux/session';
 import { joinParts } from '../../utils/joinParts';
 import { useFormat } from '../../utils/useFormat';
+import { describePoolReason } from '../Leads/useStanding';
 
 /** Says how many pool leads have waited too long for a person, and opens the one that has waited longest. */
 export function WaitingPanel() {
@@ -14,16 +15,13 @@ export function WaitingPanel() {
   const { count, countLimit, minutes, oldest } =
     useWaitingLeads({}, { skip: useProfile().role !== 'admin' }).data ?? {};
   if (!oldest) return null;
-  const { id, name, poolReason, status, statusSince } = oldest;
+  const { id, name, statusSince } = oldest;
   return (
     <RowCard
       icon="hourglass-outline"
       tone="red"
       title={t(count < countLimit ? 'pool.waiting' : 'pool.waitingAndMore', { count, minutes })}
-      details={[
-        t('pool.longest', { name }),
-        joinParts(t(`leads.poolReason.${poolReason ?? status}`), relative(statusSince)),
-      ]}
+      details={[t('pool.longest', { name }), joinParts(describePoolReason(oldest, t), relative(statusSince))]}
       onPress={() => open('Lead', { id })}
     />
   );
