@@ -53,7 +53,10 @@ const DETAILED = [
 export const nameFrom = (table, column) =>
   sql`(select name from ${sql.table(table)} as named where named.id = ${sql.ref(column)})`;
 
-export const isOnDoNotCallList = sql`exists (select from do_not_call where do_not_call.phone = any(leads.phone || leads.other_phones))`;
+// The order makes PostgreSQL use the index for a short list too. Reading that through for each row was 30 times slower.
+export const isOnDoNotCallList = sql`(exists (select from do_not_call) and (
+  select listed.phone from do_not_call as listed where listed.phone = any(leads.phone || leads.other_phones)
+  order by listed.phone limit 1) is not null)`;
 
 const TIME_FIELD = /(At|Since)$/;
 
