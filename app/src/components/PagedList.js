@@ -3,7 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { layout, space } from '../constants/theme';
 import { useIsWide } from '../utils/useIsWide';
 import { LoadFailure, Loading } from './QueryStates';
-import { TableHead, TableRow } from './Table';
+import { TableFoot, TableHead, TableRow } from './Table';
 
 /**
  * The rows of a `pagedQuery`, with its loading, failed and `empty` states. `row(item, onPress)` draws one, where
@@ -18,7 +18,6 @@ export function PagedList({
   tableRow = (item, onPress) => <TableRow columns={columns} item={item} onPress={onPress} />,
   empty,
   header,
-  dense,
   keyOf = (item) => String(item.id),
 }) {
   const isTable = useIsWide() && Boolean(columns);
@@ -59,7 +58,7 @@ export function PagedList({
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item }) => (isTable ? tableRow : row)(item, pressOf?.(item))}
-      contentContainerStyle={[layout.content, (isTable || dense) && styles.table]}
+      contentContainerStyle={[layout.content, isTable && styles.table]}
       onViewableItemsChanged={reportRowsInView}
       keyboardShouldPersistTaps="handled"
       windowSize={7}
@@ -78,7 +77,13 @@ export function PagedList({
         ) : null
       }
       ListEmptyComponent={data ? empty : error ? null : <Loading />}
-      ListFooterComponent={query.isFetchingNextPage ? <Loading /> : null}
+      ListFooterComponent={
+        <>
+          {hasTableHead && <TableFoot />}
+          {query.isFetchingNextPage && <Loading />}
+          {query.isFetchNextPageError && <LoadFailure query={query} onRetry={query.fetchNextPage} />}
+        </>
+      }
     />
   );
 }

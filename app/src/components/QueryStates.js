@@ -30,13 +30,13 @@ export function Empty({ icon = 'file-tray-outline', title, hint, children }) {
 }
 
 /** A failed load says so and offers Retry, above whatever was loaded before. */
-export function LoadFailure({ query }) {
+export function LoadFailure({ query, onRetry = query.refetch }) {
   const { t } = useTranslation();
   const isFinal = [403, 404].includes(query.error?.status);
   return (
     <ErrorBanner error={query.error}>
       {!isFinal && (
-        <Button kind="danger" title={t('common.retry')} busy={query.isFetching} onPress={() => void query.refetch()} />
+        <Button kind="danger" title={t('common.retry')} busy={query.isFetching} onPress={() => void onRetry()} />
       )}
     </ErrorBanner>
   );

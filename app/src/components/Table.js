@@ -59,6 +59,8 @@ export function TableHead({ columns }) {
   );
 }
 
+export const TableFoot = () => <View style={styles.foot} />;
+
 /** With `onPress` the row is one button, so a screen reader hears it as it does a card. */
 export function TableRow({ columns, item, selected, testID, ...presses }) {
   const [before, middle, after] = partsOf(columns);
@@ -91,6 +93,13 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.border,
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
+  },
+  foot: {
+    height: radius.card,
+    marginTop: -1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+    backgroundColor: colors.card,
   },
   selected: { backgroundColor: tones.blue.tint },
   cells: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.lg, paddingVertical: space.sm },

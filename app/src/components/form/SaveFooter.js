@@ -7,12 +7,12 @@ import { Text } from '../Text';
 /** Why a `useSaveForm` form was not saved, then its children and the Save button. A faulty field may be out of view. */
 export function SaveFooter({ form, title, children }) {
   const { t } = useTranslation();
-  const { errors } = useFormState({ control: form.control });
+  const { errors, isSubmitted } = useFormState({ control: form.control });
   return (
     <>
       <ErrorBanner error={form.failure} />
       {children}
-      {Object.keys(errors).length > 0 && (
+      {isSubmitted && Object.keys(errors).length > 0 && (
         <Text variant="caption" tone="red" center>
           {t('common.checkFields')}
         </Text>
