@@ -15,6 +15,12 @@ function asPerson(page, url) {
     control,
     taps: 0,
     visit: (path = '') => page.goto(`${url}/app/${path}`),
+    /** Goes to an address as the browser's Forward does, with no page load. */
+    moveTo: (path) =>
+      page.evaluate((address) => {
+        history.pushState({}, '', address);
+        dispatchEvent(new PopStateEvent('popstate'));
+      }, `/app/${path}`),
     tap(name, role) {
       person.taps += 1;
       return control(name, role).click();
@@ -48,7 +54,8 @@ export async function openAppAs(browser, url, user, { path, onFault = console.er
   const session = user && { server: url, token: user.token, profile: await user.get('/auth/me') };
   const localStorage = session ? [{ name: 'session', value: JSON.stringify(session) }] : [];
   const storageState = { cookies: [], origins: [{ origin: url, localStorage }] };
-  const context = await browser.newContext({ viewport: PHONE, storageState, ...options });
+  // A service worker would hide requests from `page.route`.
+  const context = await browser.newContext({ viewport: PHONE, storageState, serviceWorkers: 'block', ...options });
   context.setDefaultTimeout(PATIENCE_MS);
   context.on('weberror', (fault) => onFault(fault.error().stack));
   context.on('request', (request) => /^https?:\/\/(?!127\.0\.0\.1)/.test(request.url()) && onFault(request.url()));

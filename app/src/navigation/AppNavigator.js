@@ -9,6 +9,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { colors, layout } from '../constants/theme';
 import { i18n } from '../lib/i18n';
+import { keepAppOffline } from '../lib/keepAppOffline';
 import { useProfile } from '../redux/session';
 import { useLiveUpdates } from '../redux/useLiveUpdates';
 import { useIsWide } from '../utils/useIsWide';
@@ -44,10 +45,11 @@ function RoleTabs() {
   );
 }
 
-/** Fetches the role's on-demand screens soon after sign-in, so that they open offline too. */
+/** Fetches the role's on-demand screens soon after sign-in, so that they and the app itself open offline too. */
 function usePreloaded(screens) {
   useEffect(() => {
-    const timer = setTimeout(() => Promise.allSettled(screens.map(({ area }) => area.load?.())), PRELOAD_AFTER_MS);
+    const preload = () => Promise.allSettled([keepAppOffline(), ...screens.map(({ area }) => area.load?.())]);
+    const timer = setTimeout(preload, PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
   }, [screens]);
 }

@@ -5,6 +5,7 @@ import fastifyStatic from '@fastify/static';
 import { Refusal } from '../errors.js';
 
 const WEB_BUILD = fileURLToPath(new URL('../../../web/', import.meta.url));
+const UNHASHED_FILES = ['favicon.ico', 'service-worker.js'];
 
 /** Serves the web build under `/app/`. Any path that is not a file is a screen, and gets the app. */
 export async function webApp(app) {
@@ -25,6 +26,6 @@ export async function webApp(app) {
     if (!existsSync(path.join(WEB_BUILD, 'index.html'))) {
       throw new Refusal(404, 'not_built', 'The web app is not built. Run: npm run prepare');
     }
-    return reply.sendFile(file === 'favicon.ico' ? file : 'index.html');
+    return reply.sendFile(UNHASHED_FILES.includes(file) ? file : 'index.html');
   });
 }
