@@ -30,6 +30,15 @@ const googleLead = (system, fields) => ({
   ...fields,
 });
 
+test('JSON in another charset keeps its accents where that is named, and is refused where it is not', async () => {
+  const system = await world.addIntegration();
+  const bytes = Buffer.from(JSON.stringify({ name: 'Zoë Müller', phone: newPhone() }), 'latin1');
+  const { status, body } = await system.send('POST', '/intake/leads', bytes, { 'content-type': 'application/json' });
+  assert.equal(status, 400);
+  assert.match(body.fields.body, /not UTF-8/);
+  assert.equal((await leadOf(await sendOne(system, bytes, 'application/json; charset=ISO-8859-1'))).name, 'Zoë Müller');
+});
+
 test('each lead of a batch gets its own outcome, and a bad one sinks no other', async () => {
   const system = await world.addIntegration();
   const phone = newPhone();

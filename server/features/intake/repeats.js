@@ -12,7 +12,7 @@ const keyOf = (text) => hash('sha256', text, 'base64url').slice(0, KEY_LENGTH);
 export const keyOfId = (senderId, externalId) => keyOf(`${senderId} id ${externalId}`);
 
 /** What a repeat shares with its first: the sender's id for it, or else its content. Files for one place are one sender. */
-export function repeatKeyOf({ integrationId, storeId }, { externalId, enquiry }) {
+function repeatKeyOf({ integrationId, storeId }, { externalId, enquiry }) {
   const senderId = integrationId ?? storeId ?? POOL;
   if (externalId) return keyOfId(senderId, externalId);
   return enquiry ? keyOf(`${senderId} content ${JSON.stringify(enquiry)}`) : null;

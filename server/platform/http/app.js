@@ -8,10 +8,10 @@ import Fastify, { LogController } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
 import { sql } from 'kysely';
-import { notFound, Refusal } from '../errors.js';
+import { notFound } from '../errors.js';
 import { requestSeconds } from '../metrics.js';
 import { answerError } from './error-handler.js';
-import { isTooDense } from './json.js';
+import { acceptJson } from './json.js';
 import { addRoutes, PUBLIC } from './routes.js';
 import { webApp } from './web-app.js';
 
@@ -75,13 +75,7 @@ export async function buildApp(features, context) {
   app.setNotFoundHandler((request, reply) => answerError(notFound('address'), request, reply));
   app.addHook('onResponse', logRequest);
 
-  // An action such as sign-out has no body, yet many clients still label it JSON.
-  const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text, done) => {
-    if (isTooDense(text)) return done(new Refusal(413, 'too_large', 'The JSON holds too many objects and lists'));
-    request.rawBody = text;
-    parseJson(request, text || '{}', done);
-  });
+  acceptJson(app);
 
   // Helmet's Fastify plugin would build the policy again for each request.
   const secure = helmet(SECURITY_HEADERS);
