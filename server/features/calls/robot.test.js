@@ -406,3 +406,19 @@ test('a lead that a person did not reach leaves the manual list until the retry 
   await world.pass(4 * HOUR);
   assert.equal((await admin.list('/manual-calls'))[0].id, lead.id);
 });
+
+test('behind a long queue, a lead that needs a person is listed at once and counted soon', async () => {
+  await provider.addPackage();
+  await system.post(
+    '/intake/leads',
+    Array.from({ length: 1001 }, () => ({ phone: newPhone() })),
+  );
+  const counts = async () => (await admin.get('/robot')).counts;
+  const { waiting, manual } = await counts();
+  assert.deepEqual([waiting, manual], [1000, 0]);
+
+  await receive({ consent: false });
+  assert.equal((await admin.list('/manual-calls')).length, 1);
+  clock.advance(15_000);
+  assert.equal((await counts()).manual, 1);
+});
