@@ -31,3 +31,12 @@ export async function matchesSearch(db, caller, text) {
   const conditions = words.map((word) => sql`strpos(search, ${word}) > 0`);
   return sql.join([...conditions, sql`fragments_of(search) @@ ${fragments}::tsquery`], sql` and `);
 }
+
+/** New entries wait in a list that every search reads through, and PostgreSQL files them only at 4 MB. */
+export const fileSearchEntries = {
+  name: 'file-search-entries',
+  everyMs: 10_000,
+  async run({ db }) {
+    await sql`select gin_clean_pending_list('leads_by_search')`.execute(db);
+  },
+};
