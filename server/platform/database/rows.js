@@ -22,13 +22,6 @@ export async function updateRows(db, table, records, fields) {
     .from(sql`(${recordset(table, records, distinct(['id', ...fields]))})`.as('changed'))
     .set(Object.fromEntries(fields.map((field) => [field, sql.ref(`changed.${field}`)])))
     .whereRef(`${table}.id`, '=', 'changed.id')
-    // The planner cannot see into the recordset, and without this may scan the whole table.
-    .where(
-      isAny(
-        `${table}.id`,
-        records.map(({ id }) => id),
-      ),
-    )
     .execute();
 }
 
