@@ -11,6 +11,7 @@ function taskOf(lead) {
   return { userId: lead.ownerId, storeId: lead.storeId, dueAt: lead.overdueSince ?? lead.nextFollowUpAt };
 }
 
+const isSameTask = (a, b) => a?.userId === b?.userId && a?.storeId === b?.storeId && +a?.dueAt === +b?.dueAt;
 const leadIdsOf = (changes) => changes.map(({ before }) => before.id);
 
 /** Keeps one open follow-up task for each open lead in a store, and none for any other. */
@@ -35,7 +36,7 @@ export async function syncFollowUpTasks(tx, changes, now) {
 
   const wanted = changes.flatMap((change) => {
     const task = taskOf(change.lead);
-    const isUnchanged = !followedUp.has(change) && JSON.stringify(task) === JSON.stringify(taskOf(change.before));
+    const isUnchanged = !followedUp.has(change) && isSameTask(task, taskOf(change.before));
     return task && !isUnchanged
       ? { id: newId(), kind: 'follow_up', leadId: change.lead.id, title: 'Follow up', ...task }
       : [];

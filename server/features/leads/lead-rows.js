@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { fold } from '../../../domain/text.js';
 import { distinct, idsOf, indexBy } from '../../platform/collections.js';
+import { recordset } from '../../platform/database/recordset.js';
 import { insertRows, isAny, updateRows } from '../../platform/database/rows.js';
 
 export const POOL = 'pool';
@@ -21,15 +22,8 @@ export async function lockLeadsById(tx, ids) {
   if (missing.length === 0) return leads;
 
   const aliases = await tx.selectFrom('leadAliases').selectAll().where(isAny('id', missing)).execute();
-  const survivors = indexBy(
-    await lockWhere(
-      tx,
-      isAny(
-        'id',
-        aliases.map(({ leadId }) => leadId),
-      ),
-    ),
-  );
+  const survivorIds = aliases.map(({ leadId }) => leadId);
+  const survivors = indexBy(await lockWhere(tx, isAny('id', survivorIds)));
   for (const { id, leadId } of aliases)
     if (survivors.has(leadId)) leads.set(id, leads.get(leadId) ?? survivors.get(leadId));
   return leads;
@@ -59,23 +53,23 @@ async function writeContacts(tx, changes) {
   const pairs = changes.map(({ before, lead }) => [contactRows(before), contactRows(lead)]);
   const gone = pairs.flatMap(([old, current]) => lacking(old, current));
   if (gone.length > 0) {
-    await sql`
-      delete from lead_contacts where (contact, place) in
-      (select * from unnest(${gone.map(({ contact }) => contact)}::text[], ${gone.map(({ place }) => place)}::text[]))`.execute(
-      tx,
-    );
+    const keys = recordset('leadContacts', gone, ['contact', 'place']);
+    await sql`delete from lead_contacts where (contact, place) in (${keys})`.execute(tx);
   }
   const added = pairs.flatMap(([old, current]) => lacking(current, old));
   // In one order everywhere, so that batches with the same customers queue up and do not deadlock.
-  await insertRows(
-    tx,
-    'leadContacts',
-    added.sort((a, b) => (a.contact < b.contact ? -1 : 1)),
-  );
+  added.sort((a, b) => (a.contact < b.contact ? -1 : 1));
+  await insertRows(tx, 'leadContacts', added);
 }
 
-const isSame = (a, b) => a === b || (typeof a === 'object' && JSON.stringify(a) === JSON.stringify(b));
+function isSame(a, b) {
+  if (a === b || !a || !b || typeof a !== 'object') return a === b;
+  return a instanceof Date ? +a === +b : JSON.stringify(a) === JSON.stringify(b);
+}
+
 export const changedFields = (before, lead) => Object.keys(lead).filter((field) => !isSame(before[field], lead[field]));
+
+const leadsOf = (changes) => changes.map(({ lead }) => lead);
 
 /** Writes `{ before, lead }` pairs. A new lead has no `before`, and one that was merged away has no `lead`. */
 export async function writeLeads(tx, changes) {
@@ -83,19 +77,11 @@ export async function writeLeads(tx, changes) {
   await writeContacts(tx, changes);
 
   const updated = changes.filter(({ before, lead }) => before && lead);
-  const fields = distinct(updated.flatMap(({ before, lead }) => changedFields(before, lead)));
-  if (fields.length > 0)
-    await updateRows(
-      tx,
-      'leads',
-      updated.map(({ lead }) => lead),
-      fields,
-    );
-  await insertRows(
-    tx,
-    'leads',
-    changes.filter(({ before }) => !before).map(({ lead }) => lead),
-  );
+  // Sorted, so that the same fields always make the same prepared statement.
+  const fields = distinct(updated.flatMap(({ before, lead }) => changedFields(before, lead))).sort();
+  const added = changes.filter(({ before }) => !before);
+  if (fields.length > 0) await updateRows(tx, 'leads', leadsOf(updated), fields);
+  await insertRows(tx, 'leads', leadsOf(added));
 
   const removed = changes.filter(({ lead }) => !lead).map(({ before }) => before);
   if (removed.length > 0)
