@@ -79,6 +79,16 @@ test('a lost reply never acts twice', async () => {
   expect(await list('/tasks?done=false')).toHaveLength(1);
 });
 
+test('an edit of a queued lead holds even where the server had the lead already', async () => {
+  const { store, list } = await signedInPhone();
+  const lead = leadEntry();
+  loseReplies();
+  await store.dispatch(submit(lead));
+  await store.dispatch(submit(changeTo(lead, 'edit', { name: 'Maya Patel' })));
+  await flush(store);
+  expect(await list('/leads')).toMatchObject([{ id: lead.id, name: 'Maya Patel' }]);
+});
+
 test('a refused lead is parked with its follow-ups, blocks no other, and can be fixed or discarded', async () => {
   const { store, list } = await signedInPhone();
   const [fixed, dropped, good] = [leadEntry({ phone: '1' }), leadEntry({ phone: '2' }), leadEntry()];
