@@ -1,12 +1,23 @@
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { colors, space } from '../constants/theme';
+import { colors, space, TOUCH_TARGET } from '../constants/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** Text tabs with a blue underline. `options` are `{ value, label }`. */
 export function Tabs({ options, value, onChange }) {
+  const bar = useRef(null);
+  const [starts, setStarts] = useState({});
+  const activeStart = starts[value];
+  // The tab before it stays partly in view, to show that the bar scrolls.
+  useEffect(() => {
+    if (activeStart !== undefined)
+      bar.current.scrollTo({ x: Math.max(0, activeStart - TOUCH_TARGET), animated: false });
+  }, [activeStart]);
+
   return (
     <ScrollView
+      ref={bar}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.bar}
@@ -21,6 +32,9 @@ export function Tabs({ options, value, onChange }) {
             role="tab"
             aria-selected={isActive}
             style={[styles.tab, isActive && styles.active]}
+            onLayout={({ nativeEvent: { layout } }) =>
+              layout.width && setStarts((known) => ({ ...known, [option.value]: layout.x }))
+            }
             onPress={() => onChange(option.value)}
           >
             <Text variant="strong" color={isActive ? colors.accent : colors.muted} center>

@@ -12,4 +12,7 @@ export function Text({ variant = 'body', tone, color = tones[tone]?.ink, lines, 
   );
 }
 
-const styles = StyleSheet.create({ text: { color: colors.text, flexShrink: 1 }, center: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  text: { color: colors.text, flexShrink: 1, minWidth: 0 },
+  center: { textAlign: 'center' },
+});

@@ -2,7 +2,7 @@ import axios from 'axios';
 
 const TIMEOUT_MS = 15_000;
 
-export const NEEDS_CONNECTION = { status: 0, code: 'offline', message: 'Needs connection' };
+const NEEDS_CONNECTION = { status: 0, code: 'offline', message: 'Needs connection' };
 
 /**
  * The one way to the server. Gives `{ data }`, or `{ error }` with the server's refusal and its `status`.

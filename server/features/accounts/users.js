@@ -19,7 +19,7 @@ export function listUsers(db, caller, { storeId, role, active, ...page }) {
 export const readUser = async (db, caller, id) => present(visible(caller, await findRow(db, 'users', id), 'user'));
 
 /** A manager keeps the consultants of their own store, and nobody else. */
-export function requireAuthorityOver(caller, user) {
+function requireAuthorityOver(caller, user) {
   if (caller.role === 'manager' && (user.role !== 'consultant' || user.storeId !== caller.storeId)) {
     throw forbidden('Managers can only manage the consultants of their own store');
   }
