@@ -1,7 +1,6 @@
 import { setImmediate as yieldTurn } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { Eta } from 'eta';
-import QRCode from 'qrcode';
 import { z } from 'zod';
 import { couponState, isLive } from '../../../domain/coupons.js';
 import { formatMoney } from '../../../domain/money.js';
@@ -24,7 +23,12 @@ const NOT_USABLE = {
 };
 
 const sheets = new Eta({ views: fileURLToPath(new URL('pages', import.meta.url)), cache: true });
-const drawQr = (code) => QRCode.toString(code, { type: 'svg', errorCorrectionLevel: 'Q' });
+
+async function drawQr(code) {
+  // Loaded on first use, since most processes never need it.
+  const { default: QRCode } = await import('qrcode');
+  return QRCode.toString(code, { type: 'svg', errorCorrectionLevel: 'Q' });
+}
 
 /** The terms as a customer reads them. */
 function inWords(terms, { settings, storeNamesOf }) {

@@ -1,5 +1,4 @@
 import contentDisposition from 'content-disposition';
-import { fileTypeFromBuffer } from 'file-type';
 import { findRow, isAny } from '../../platform/database/rows.js';
 import { found, invalid, Refusal } from '../../platform/errors.js';
 import { newId } from '../../platform/ids.js';
@@ -15,6 +14,8 @@ export async function checkFile(bytes, { types, maxBytes = 10 * MEGABYTE, field 
     const problem = `The file is larger than ${maxBytes / MEGABYTE} MB`;
     throw new Refusal(413, 'too_large', problem, { fields: { [field]: problem } });
   }
+  // Loaded on first use, since most processes never need it.
+  const { fileTypeFromBuffer } = await import('file-type');
   const contentType = (await fileTypeFromBuffer(bytes))?.mime;
   if (!types.includes(contentType)) throw invalid({ [field]: `Use a file of type ${types.map(shortName).join(', ')}` });
   return { contentType, size: bytes.length, bytes };

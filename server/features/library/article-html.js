@@ -1,5 +1,3 @@
-import sanitizeHtml from 'sanitize-html';
-
 /** People type `example.com`, which a browser would look for on this server. */
 const withScheme = (href) => (/^[a-z]+:/i.test(href) ? href : `https://${href.replace(/^\/+/, '')}`);
 
@@ -21,7 +19,11 @@ const ARTICLE = {
 };
 
 /** Keeps what the editor can make and nothing else, so the result is safe to put in a page. */
-export const sanitiseArticle = (html) => sanitizeHtml(html, ARTICLE);
+export async function sanitiseArticle(html) {
+  // Loaded on first use, since most processes never need it.
+  const { default: sanitizeHtml } = await import('sanitize-html');
+  return sanitizeHtml(html, ARTICLE);
+}
 
 /** The words of a sanitised article, for search. */
 export const wordsOf = (html) =>

@@ -1,5 +1,5 @@
-import { contentSchema, FILE_TYPES, MAX_FILE_MB } from '../../../domain/schemas/library.js';
 import { text } from '../../../domain/schemas/fields.js';
+import { contentSchema, FILE_TYPES, MAX_FILE_MB } from '../../../domain/schemas/library.js';
 import { fold } from '../../../domain/text.js';
 import { clock } from '../../platform/clock.js';
 import { mapPage, pageOf } from '../../platform/database/paging.js';
@@ -45,9 +45,9 @@ export async function readItem(db, id) {
 }
 
 /** The columns for an item as it was written: checked, with its HTML sanitised. */
-function columnsOf(written) {
+async function columnsOf(written) {
   const { kind, title, summary = null, body: html } = parseOrRefuse(contentSchema, written);
-  const body = html ? sanitiseArticle(html) : null;
+  const body = html ? await sanitiseArticle(html) : null;
   const words = wordsOf(body ?? '');
   if (kind === 'article' && !words.trim()) throw invalid({ body: 'Required' });
   return { kind, title, summary, body, search: fold([title, summary, words].join(' ')), updatedAt: clock.now() };
@@ -61,7 +61,7 @@ async function keepFile(tx, kind, { bytes, fileName = '' }) {
 }
 
 export async function addItem(tx, written, upload) {
-  const item = columnsOf(written);
+  const item = await columnsOf(written);
   if (!upload && item.kind !== 'article') throw invalid({ file: 'Required' });
   const file = upload && (await keepFile(tx, item.kind, upload));
   const { id } = await insertRow(tx, 'contentItems', { id: newId(), createdAt: clock.now(), ...item, ...file });
@@ -71,7 +71,7 @@ export async function addItem(tx, written, upload) {
 const lockItem = async (tx, id) => found(await lockRow(tx, 'contentItems', id), NOUN);
 
 export async function changeItem(tx, id, changes) {
-  await updateRow(tx, 'contentItems', id, columnsOf({ ...(await lockItem(tx, id)), ...changes }));
+  await updateRow(tx, 'contentItems', id, await columnsOf({ ...(await lockItem(tx, id)), ...changes }));
   return readItem(tx, id);
 }
 
