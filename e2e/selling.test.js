@@ -134,7 +134,7 @@ test('a lead becomes a delivered car', async () => {
   await person.pick('Vehicle', vehicle.vin);
   await person.tap('Place order');
   await person.sees('Waiting for approval');
-  await (await openAs(store.manager, { path: 'approvals' })).tap('Approve');
+  await (await openAs(store.manager, { path: person.page.url().split('/app/')[1] })).tap('Approve');
   await person.tap('Mark ready');
   await person.tap('Deliver');
   await person.sees('Checklist');

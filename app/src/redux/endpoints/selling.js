@@ -34,6 +34,8 @@ export const useSignTestDrive = command('POST', '/test-drives/:id/sign');
 export const useRateTestDrive = command('POST', '/test-drives/:id/survey');
 export const useSendSurvey = command('POST', '/test-drives/:id/survey-link');
 
+export const useApproval = recordQuery('/approvals/:id');
+
 export const useOrders = pagedQuery('/orders');
 export const useOrder = recordQuery('/orders/:id', { offline: true });
 export const usePlaceOrder = command('POST', '/orders');

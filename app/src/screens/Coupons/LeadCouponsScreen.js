@@ -45,7 +45,7 @@ export function LeadCouponsScreen({ route: { params } }) {
   const lead = useLead({ id }).data;
 
   return (
-    <Screen title={t('screens.LeadCoupons')} subtitle={lead?.name} scroll>
+    <Screen title={t('screens.LeadCoupons')} subtitle={lead?.name} scroll narrow>
       <Loaded query={useLeadCoupons({ id })}>
         {({ held, campaigns }) => (
           <>

@@ -122,6 +122,7 @@ export function BusinessCardScreen() {
       }
       footer={card && <ShareLinkButton large subject={card.name} getUrl={async () => (await share()).url} />}
       scroll
+      narrow
     >
       <Loaded query={query}>
         {() => (

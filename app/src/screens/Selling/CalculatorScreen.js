@@ -74,7 +74,7 @@ export function CalculatorScreen({ route }) {
   );
 
   return (
-    <Screen title={t('screens.Calculator')} footer={result} scroll>
+    <Screen title={t('screens.Calculator')} footer={result} scroll narrow>
       <Card title={t('calculator.finance')}>
         <NumberField form={form} name="price" label={t('calculator.price')} />
         <View style={styles.pair}>

@@ -26,7 +26,7 @@ export function CatalogueScreen() {
   const { t } = useTranslation();
   const open = useOpen();
   return (
-    <Screen title={t('screens.Catalogue')} scroll>
+    <Screen title={t('screens.Catalogue')} scroll narrow>
       {Object.entries(ICONS).map(([name, icon]) => (
         <RowCard
           key={name}

@@ -18,6 +18,7 @@ import { useFormat } from '../../utils/useFormat';
 import { carName } from './carName';
 import { DeliveryPhoto } from './DeliveryPhoto';
 import { LeftToStore } from './LeftToStore';
+import { PendingDecision } from './PendingDecision';
 import { Total } from './Total';
 
 const STEPS = [...OPEN_ORDER_STATUSES, 'delivered'];
@@ -35,7 +36,7 @@ function Progress({ status }) {
               tone={index <= reached ? 'green' : 'grey'}
               size={32}
             />
-            <Text variant="label" tone={index === reached ? 'green' : undefined} center>
+            <Text variant="label" maxFontSizeMultiplier={1.2} tone={index === reached ? 'green' : undefined} center>
               {t(`order.step.${step}`)}
             </Text>
           </View>
@@ -113,6 +114,7 @@ export function OrderScreen({ route }) {
       subtitle={data?.leadName}
       footer={nextStep && (store ? nextStep : <LeftToStore record={data} />)}
       scroll
+      narrow
     >
       <Loaded query={query}>
         {(order) => (
@@ -139,6 +141,7 @@ export function OrderScreen({ route }) {
                 />
               )}
             </Card>
+            {order.status === 'pending_approval' && <PendingDecision record={order} />}
             <Contributions to="orderPanels" order={order} />
             {order.status === 'delivered' && <Handover order={order} />}
             <Particulars order={order} />

@@ -19,6 +19,7 @@ import { joinParts } from '../../utils/joinParts';
 import { useFormat } from '../../utils/useFormat';
 import { carName } from './carName';
 import { LeftToStore } from './LeftToStore';
+import { PendingDecision } from './PendingDecision';
 import { QuoteLines } from './QuoteLines';
 import { Total } from './Total';
 
@@ -72,7 +73,7 @@ export function QuoteScreen({ route }) {
   );
 
   return (
-    <Screen title={name} subtitle={data?.leadName} actions={edit} footer={order} scroll>
+    <Screen title={name} subtitle={data?.leadName} actions={edit} footer={order} scroll narrow>
       <Loaded query={query}>
         {(quote) => (
           <>
@@ -94,6 +95,7 @@ export function QuoteScreen({ route }) {
             <View ref={copy} collapsable={false}>
               <CustomerCopy quote={quote} name={name} />
             </View>
+            {quote.status === 'pending' && <PendingDecision record={quote} />}
             {store && isOfferable(quote) && (
               <>
                 <View style={layout.wrap}>

@@ -75,7 +75,7 @@ export function TestDriveScreen({ route }) {
   );
 
   return (
-    <Screen title={t(`testDrive.kinds.${data?.kind ?? 'drive'}`)} subtitle={data?.leadName} footer={sign} scroll>
+    <Screen title={t(`testDrive.kinds.${data?.kind ?? 'drive'}`)} subtitle={data?.leadName} footer={sign} scroll narrow>
       <Loaded query={query}>
         {(drive) => (
           <>
