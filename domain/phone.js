@@ -10,7 +10,10 @@ export function toE164(text, country) {
 export function formatPhone(e164, country) {
   const number = parsePhoneNumberFromString(e164);
   if (!number) return e164;
-  return number.getPossibleCountries().includes(country) ? number.formatNational() : number.formatInternational();
+  // Some unassigned numbers read as another number without their country code.
+  const national = number.formatNational();
+  const isLocal = number.getPossibleCountries().includes(country) && toE164(national, country) === e164;
+  return isLocal ? national : number.formatInternational();
 }
 
 /** The digits to look for in stored numbers, or null where the search text is not part of a phone number. */

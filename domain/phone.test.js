@@ -37,3 +37,7 @@ test('a number is read back from how it is shown anywhere, and found by any endi
     { seed: 1 },
   );
 });
+
+test('a number that would be misread without its country code keeps it', () => {
+  assert.equal(formatPhone('+81108312263', 'JP').slice(0, 3), '+81');
+});

@@ -20,8 +20,16 @@ const SELF_CONTAINED = [
   'coupons',
   'orders/id/coupon',
 ];
-/** Forms that are filled in from the copies on the device, and say that they are offline only when saved. */
-const FILLED_FROM_COPIES = ['robot/by-hand', 'calculator', 'leads/id/quote', 'leads/id/order', 'orders/id/delivery'];
+/** Forms that are filled in from the copies on the device, and queue or say that they are offline when saved. */
+const FILLED_FROM_COPIES = [
+  'leads/new',
+  'leads/id/edit',
+  'robot/by-hand',
+  'calculator',
+  'leads/id/quote',
+  'leads/id/order',
+  'orders/id/delivery',
+];
 
 const API = /^(?!.*\/app\/)/;
 const OFFLINE = {

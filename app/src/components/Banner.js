@@ -4,8 +4,8 @@ import { translateMessage } from '../lib/i18n';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-/** A tinted line of explanation. Its children are the actions that it offers. */
-export function Banner({ text, tone = 'blue', icon = 'information-circle-outline', children }) {
+/** A tinted line of explanation. One short `action` goes beside it, and children go below. */
+export function Banner({ text, tone = 'blue', icon = 'information-circle-outline', action, children }) {
   return (
     <View style={[styles.banner, { backgroundColor: tones[tone].tint }]} role={tone === 'red' ? 'alert' : undefined}>
       <View style={layout.row}>
@@ -13,6 +13,7 @@ export function Banner({ text, tone = 'blue', icon = 'information-circle-outline
         <Text tone={tone} style={layout.grow}>
           {text}
         </Text>
+        {action}
       </View>
       {children && <View style={layout.wrap}>{children}</View>}
     </View>
@@ -20,14 +21,10 @@ export function Banner({ text, tone = 'blue', icon = 'information-circle-outline
 }
 
 /** Shows a refusal from the server, if there is one. */
-export function ErrorBanner({ error, children }) {
+export function ErrorBanner({ error, ...props }) {
   if (!error) return null;
   const icon = error.code === 'offline' ? 'cloud-offline-outline' : 'alert-circle-outline';
-  return (
-    <Banner tone="red" icon={icon} text={translateMessage(error.message)}>
-      {children}
-    </Banner>
-  );
+  return <Banner tone="red" icon={icon} text={translateMessage(error.message)} {...props} />;
 }
 
 const styles = StyleSheet.create({ banner: { padding: space.md, gap: space.sm, borderRadius: radius.control } });

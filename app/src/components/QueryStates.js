@@ -33,21 +33,21 @@ export function Empty({ icon = 'file-tray-outline', title, hint, children }) {
 export function LoadFailure({ query, onRetry = query.refetch }) {
   const { t } = useTranslation();
   const isFinal = [403, 404].includes(query.error?.status);
-  return (
-    <ErrorBanner error={query.error}>
-      {!isFinal && (
-        <Button kind="danger" title={t('common.retry')} busy={query.isFetching} onPress={() => void onRetry()} />
-      )}
-    </ErrorBanner>
+  const retry = (
+    <Button kind="danger" title={t('common.retry')} busy={query.isFetching} onPress={() => void onRetry()} />
   );
+  return <ErrorBanner error={query.error} action={!isFinal && retry} />;
 }
 
-/** Draws `children(data)` once the query has it. What the user may no longer see is taken off the screen. */
-export function Loaded({ query, children }) {
+/**
+ * Draws `children(data)` once the query has it. What the user may no longer see is taken off the screen.
+ * `worksOffline` is for a part that is as good from its saved copy, where a warning would only put the user off.
+ */
+export function Loaded({ query, worksOffline, children }) {
   const isShown = query.data !== undefined && ![403, 404].includes(query.error?.status);
   return (
     <>
-      <LoadFailure query={query} />
+      {!(worksOffline && isShown) && <LoadFailure query={query} />}
       {isShown ? children(query.data) : !query.error && <Loading />}
     </>
   );

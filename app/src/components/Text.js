@@ -13,6 +13,6 @@ export function Text({ variant = 'body', tone, color = tones[tone]?.ink, lines, 
 }
 
 const styles = StyleSheet.create({
-  text: { color: colors.text, flexShrink: 1, minWidth: 0 },
+  text: { color: colors.text, flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   center: { textAlign: 'center' },
 });

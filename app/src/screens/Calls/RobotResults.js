@@ -47,11 +47,10 @@ function SourceResults({ source: { sourceName, calls, results } }) {
 
 function StoreChecks({ store }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const tiles = [
-    { label: t('robot.checks.contacted'), value: format.number(store.contacted), tone: 'green' },
-    { label: t('robot.checks.notContacted'), value: format.number(store.notContacted), tone: 'red' },
-    { label: t('robot.checks.followUps'), value: format.number(store.followUps), tone: 'blue' },
+    { label: t('robot.checks.contacted'), value: store.contacted, tone: 'green' },
+    { label: t('robot.checks.notContacted'), value: store.notContacted, tone: 'red' },
+    { label: t('robot.checks.followUps'), value: store.followUps, tone: 'blue' },
   ];
   return (
     <View style={layout.tight}>

@@ -66,7 +66,7 @@ function Summary({ campaign }) {
   const { id, single, codeCount, voidedAt } = campaign;
   const tiles = Object.entries({ codeCount: 'grey', issued: 'blue', redeemed: 'green' }).map(([name, tone]) => ({
     label: t(`coupons.count.${name}`),
-    value: format.number(campaign[name]),
+    value: campaign[name],
     tone,
   }));
   const button = (title, icon, Opened, props) => (

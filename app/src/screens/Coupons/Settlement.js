@@ -108,7 +108,7 @@ function Totals({ totals, series, filters, openLines }) {
   const format = useFormat();
   const tiles = Object.entries({ issued: 'blue', redeemed: 'green', delivered: 'teal' }).map(([kind, tone]) => ({
     label: t(`coupons.count.${kind}`),
-    value: format.number(totals[kind]),
+    value: totals[kind],
     tone,
     onPress: () => openLines({ kind }),
   }));

@@ -6,6 +6,7 @@ import { WhenLoaded } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextFields';
 import { randomId } from '../../lib/randomId';
 import { useOutbox, useUnsentLead } from '../../redux/outbox';
+import { useFormat } from '../../utils/useFormat';
 import { useSaveChange } from '../Offline/useSaveChange';
 import { LeadFormScreen } from './LeadFormScreen';
 import { useLeadForm } from './useLeadForm';
@@ -16,11 +17,12 @@ const fieldsOf = (record, names) => Object.fromEntries(names.map((name) => [name
 /** Sends only what was changed, with the version that it started from, so that it overwrites nobody's other work. */
 function LeadEditor({ lead, parked }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const navigation = useNavigation();
   const saveChange = useSaveChange('edit');
   const [{ id, start }] = useState(() => ({
     id: parked?.id ?? randomId(),
-    start: { ...lead, phone: lead.phone ?? '' },
+    start: { ...lead, phone: lead.phone ? format.phone(lead.phone) : '' },
   }));
   const form = useLeadForm({
     needsPhone: Boolean(start.phone),

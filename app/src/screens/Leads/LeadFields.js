@@ -65,7 +65,7 @@ export function LeadFields({ form, children }) {
         onSubmitEditing={() => form.setFocus('phone')}
       />
       <TextField form={form} name="phone" label={t('leads.field.phone')} inputMode="tel" autoComplete="off" />
-      <Loaded query={useSources()}>
+      <Loaded query={useSources()} worksOffline>
         {(sources) => <SourceField form={form} sources={sources.filter(isOffered)} />}
       </Loaded>
       {children}

@@ -108,7 +108,7 @@ export function LibraryItemScreen() {
       actions={isAdmin && item && <AdminActions item={item} />}
       footer={footer}
     >
-      <View style={styles.paper}>
+      <View style={item ? styles.paper : layout.content}>
         <Loaded query={query}>{(loaded) => <Content item={loaded} />}</Loaded>
       </View>
     </Screen>

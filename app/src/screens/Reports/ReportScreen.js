@@ -75,7 +75,7 @@ function Figures({ name, report, filters }) {
 
   const tiles = Object.entries(measures).map(([other, { count }]) => ({
     label: t(`reports.measure.${other}.name`),
-    value: format.number(count),
+    value: count,
     tone: other === measure ? tone : 'grey',
     onPress: () => filters.change({ measure: other }),
   }));

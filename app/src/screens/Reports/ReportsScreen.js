@@ -51,7 +51,7 @@ function ReportTile({ name, figure, onPress }) {
   const { icon, tone } = REPORT_LOOKS[name];
   return (
     <Card style={[styles.tile, useIsWide() && styles.wideTile]} onPress={onPress}>
-      <View style={layout.row}>
+      <View style={layout.wrap}>
         <TintedIcon name={icon} tone={tone} size={36} square />
         <Text variant="figure" tone={tone}>
           {format.number(figure.count)}

@@ -36,8 +36,13 @@ function Premiums({ price }) {
         />
       ))
     );
-  // The calculator is meant to work offline, so kept rates are shown without a warning.
-  return <Card title={t('calculator.insurance')}>{query.data ? lines(query.data) : <Loaded query={query} />}</Card>;
+  return (
+    <Card title={t('calculator.insurance')}>
+      <Loaded query={query} worksOffline>
+        {lines}
+      </Loaded>
+    </Card>
+  );
 }
 
 export function CalculatorScreen({ route }) {
