@@ -1,5 +1,4 @@
 import { PostgresDialect, PostgresQueryCompiler, sql } from 'kysely';
-import pg from 'pg';
 
 const MOST_PREPARED = 400;
 const PLANS_LAST_MS = 5000;
@@ -13,7 +12,7 @@ function memoised(convert) {
 export const toColumn = memoised((field) => field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`));
 export const toField = memoised((column) => column.replace(/_(.)/g, (_match, letter) => letter.toUpperCase()));
 
-// Kysely's CamelCasePlugin copies every query and every row. These two rename as they go.
+// Kysely's CamelCasePlugin copies every query and every row. This and `recordMaker` rename as they go.
 class SnakeCaseCompiler extends PostgresQueryCompiler {
   sanitizeIdentifier(name) {
     return super.sanitizeIdentifier(toColumn(name));
@@ -23,11 +22,18 @@ class SnakeCaseCompiler extends PostgresQueryCompiler {
 /** A fragment with no parameters as plain text, which costs nothing to put into query after query. */
 export const compiledOnce = (fragment) => sql.raw(new SnakeCaseCompiler().compileQuery(fragment.toOperationNode()).sql);
 
-class CamelCaseQuery extends pg.Query {
-  handleRowDescription(message) {
-    for (const field of message.fields) field.name = toField(field.name);
-    super.handleRowDescription(message);
-  }
+/**
+ * Turns a row's values into a record, for the columns that `names` lists as JSON. The driver's own records are hash
+ * tables to V8, and take twice as long to make, read and send as those of an object literal.
+ */
+const recordMaker = memoised((names) => {
+  const properties = JSON.parse(names).map((name, index) => `${JSON.stringify(toField(name))}: values[${index}]`);
+  return new Function('values', `return { ${properties.join()} }`);
+});
+
+function withRecords({ command, rowCount, fields, rows = [] }) {
+  const records = rows.length > 0 ? rows.map(recordMaker(JSON.stringify(fields.map(({ name }) => name)))) : rows;
+  return { command, rowCount, rows: records };
 }
 
 const statementNames = new Map();
@@ -49,8 +55,8 @@ function asConnection(client) {
   const query = (text, values) =>
     new Promise((resolve, reject) => {
       const callback = (error, result) => (error ? reject(withCode(error)) : resolve(result));
-      client.query(new CamelCaseQuery({ name: nameOf(text, values), text, values, callback }));
-    });
+      client.query({ name: nameOf(text, values), text, values, rowMode: 'array' }, callback);
+    }).then(withRecords);
 
   return {
     query,
