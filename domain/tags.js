@@ -19,25 +19,25 @@ const WORD = /[\u3040-\u30ff\u4e00-\u9fff]|(?:(?![\u3040-\u30ff\u4e00-\u9fff])[\
 
 const wordsOf = (text) => fold(text).replace(/['’]/g, '').match(WORD) ?? [];
 
-function affirms(clause, phrase) {
-  return clause.some(
-    (_word, start) =>
-      phrase.every((word, offset) => clause[start + offset] === word) &&
-      !clause.slice(Math.max(0, start - NEGATION_REACH), start).some((word) => NEGATIONS.has(word)),
-  );
-}
+const affirms = (clause, start, phrase) =>
+  phrase.every((word, offset) => clause[start + offset] === word) &&
+  !clause.slice(Math.max(0, start - NEGATION_REACH), start).some((word) => NEGATIONS.has(word));
 
 /** Gives a function that finds the tags whose keywords stand in a text as whole words and are not denied. */
 export function createTagger(tagKeywords) {
-  const entries = tagKeywords.map(({ tag, keywords }) => ({
-    tag,
-    phrases: keywords.map(wordsOf).filter((phrase) => phrase.length > 0),
-  }));
+  const byFirstWord = new Map();
+  for (const { tag, keywords } of tagKeywords)
+    for (const phrase of keywords.map(wordsOf))
+      byFirstWord.set(phrase[0], [...(byFirstWord.get(phrase[0]) ?? []), { tag, phrase }]);
+  const tags = tagKeywords.map(({ tag }) => tag);
 
   return (text) => {
     if (!text) return [];
-    const clauses = text.split(CLAUSE_BREAK).map(wordsOf);
-    const isMentioned = (phrase) => clauses.some((clause) => affirms(clause, phrase));
-    return entries.filter(({ phrases }) => phrases.some(isMentioned)).map(({ tag }) => tag);
+    const found = new Set();
+    for (const clause of text.split(CLAUSE_BREAK).map(wordsOf))
+      clause.forEach((word, start) =>
+        byFirstWord.get(word)?.forEach(({ tag, phrase }) => affirms(clause, start, phrase) && found.add(tag)),
+      );
+    return tags.filter((tag) => found.has(tag));
   };
 }

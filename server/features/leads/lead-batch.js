@@ -23,8 +23,8 @@ const NO_DEADLINE = {
   ...TOUCHED,
 };
 
-const blankLead = (now) => ({
-  id: newId(),
+const BLANK_LEAD = {
+  id: null,
   storeId: null,
   ownerId: null,
   sourceId: null,
@@ -46,7 +46,7 @@ const blankLead = (now) => ({
   rating: null,
   scoreParts: null,
   status: 'new',
-  statusSince: now,
+  statusSince: null,
   lostReason: null,
   poolReason: null,
   unreachableCount: 0,
@@ -55,10 +55,10 @@ const blankLead = (now) => ({
   arrivedAt: null,
   lastFollowUpAt: null,
   search: null,
-  createdAt: now,
-  updatedAt: now,
+  createdAt: null,
+  updatedAt: null,
   ...NO_DEADLINE,
-});
+};
 
 export function illegalMove(lead) {
   const where = lead.storeId ? 'in a store' : 'in the pool';
@@ -104,7 +104,7 @@ class LeadBatch {
   }
 
   create(fields) {
-    const lead = blankLead(this.now);
+    const lead = { ...BLANK_LEAD, id: newId(), statusSince: this.now, createdAt: this.now, updatedAt: this.now };
     for (const field in fields) if (fields[field] !== undefined) lead[field] = fields[field];
     this.#entries.set(lead.id, { lead: Object.assign(lead, this.rules.score(lead)), isScored: true });
     return lead;

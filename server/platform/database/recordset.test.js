@@ -15,7 +15,25 @@ before(async () => {
 });
 after(() => close());
 
-const awkward = fc.constantFrom('"', '\\', '{', '}', ',', ' ', 'NULL', 'null', "'", '?', '\n', 'é', '李', '😀');
+const awkward = fc.constantFrom(
+  '"',
+  '\\',
+  '{',
+  '}',
+  ',',
+  ' ',
+  'NULL',
+  'null',
+  "'",
+  '?',
+  '\n',
+  '\u0001',
+  'n',
+  'u0041',
+  'é',
+  '李',
+  '😀',
+);
 const text = fc.string({ unit: awkward, maxLength: 4 });
 const time = fc.date({ min: new Date('1900-01-01'), max: new Date('2999-01-01'), noInvalidDate: true });
 const plain = (fields) => fc.record(fields, { noNullPrototype: true });
