@@ -1,8 +1,8 @@
 export const OPEN_STATUSES = ['new', 'cleansing', 'valid', 'following', 'recalled'];
-export const CLOSED_STATUSES = ['converted', 'lost', 'invalid'];
+const CLOSED_STATUSES = ['converted', 'lost', 'invalid'];
 export const STATUSES = [...OPEN_STATUSES, ...CLOSED_STATUSES];
 export const CALL_RESULTS = ['reachable_interested', 'reachable_not', 'unreachable', 'invalid_number'];
-export const UNREACHABLE_LIMIT = 2;
+const UNREACHABLE_LIMIT = 2;
 
 const all = (statuses, target) => Object.fromEntries(statuses.map((status) => [status, target]));
 const IN_STORE = ['new', 'cleansing', 'valid', 'following'];

@@ -2,7 +2,7 @@ import { fold, isBlank } from './text.js';
 
 export const RATINGS = ['A', 'B', 'C', 'D'];
 export const NUMBER_FIELDS = ['budget', 'enquiries', 'testDrives'];
-export const TEXT_FIELDS = ['model', 'region', 'tags', 'notes', 'email', 'campaign', 'channel'];
+const TEXT_FIELDS = ['model', 'region', 'tags', 'notes', 'email', 'campaign', 'channel'];
 export const RATING_FIELDS = [...TEXT_FIELDS, ...NUMBER_FIELDS];
 
 const CONDITION = /^(?:(present|absent)|(>=|<=|!=|=|>|<)\s*(\S.*)|(contains|in)\s+(\S.*))$/i;

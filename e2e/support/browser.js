@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, afterEach } from 'node:test';
 import { launchChromium } from './chromium.js';
 
-export const PHONE = { width: 390, height: 844 };
+const PHONE = { width: 390, height: 844 };
 const PATIENCE_MS = 30_000;
 
 /** Steps that read as a person would say them. They act on what is in view: the top sheet, or else the screen. */

@@ -2,7 +2,7 @@ import { DELIVERY_CHECKLIST } from '../../domain/order.js';
 import { formWithFile } from '../demo/pictures.js';
 
 export const CAR = { model: 'Aster', trim: 'Touring' };
-export const BASE_PRICE = 30_000;
+const BASE_PRICE = 30_000;
 
 /** One pixel. */
 export const PNG = Buffer.from(

@@ -52,7 +52,7 @@ export const withdrawApprovals = (tx, refIds) =>
   tx.deleteFrom('approvals').where(isAny('refId', refIds)).where('status', '=', 'pending').execute();
 
 /** Nobody decides their own request, and a manager's goes to an admin. */
-export const isDecidableBy = (caller) =>
+const isDecidableBy = (caller) =>
   sql`(approvals.status = 'pending' and approvals.requester_id <> ${caller.id}
     and ${caller.role} in ('admin', approvals.approver_role))`;
 
@@ -72,7 +72,7 @@ export async function decideApproval(tx, caller, id, { status, reason = null }) 
   return approval;
 }
 
-export function approvalsOf(db, caller) {
+function approvalsOf(db, caller) {
   const approvals = db
     .selectFrom('approvals')
     .innerJoin('users', 'users.id', 'approvals.requesterId')

@@ -5,7 +5,7 @@ import { onceForKey } from './idempotency.js';
 export const PUBLIC = ['public'];
 export const INTEGRATIONS = ['integration'];
 
-export const bearerToken = (request) => /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+const bearerToken = (request) => /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 
 /** `authenticators` are tried in turn. Each gives the caller that a token stands for, or nothing. */
 function guard(access, authenticators, { db, config }) {
