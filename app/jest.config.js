@@ -32,4 +32,6 @@ module.exports = {
   globalSetup: './src/testing/startServer.js',
   globalTeardown: './src/testing/stopServer.js',
   testTimeout: 120_000,
+  // Jest would leave a core idle, which on two cores doubles the time.
+  maxWorkers: '100%',
 };
