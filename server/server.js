@@ -35,7 +35,7 @@ export async function createServer(givenConfig) {
     },
 
     startJobs(extraJobs = []) {
-      stopJobs = startJobs([...jobs, ...database.jobs, ...extraJobs], context);
+      stopJobs = startJobs([...jobs, ...database.jobs, ...extraJobs], { ...context, db: database.jobDb });
     },
 
     runJobsNow: () => runJobsNow(jobs, context),

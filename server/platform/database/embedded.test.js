@@ -32,6 +32,13 @@ test('a first start that was killed halfway is begun again', async () => {
   assert.equal(fs.existsSync(path.join(dataDir, 'database.new')), false);
 });
 
+test('a request goes ahead of the jobs that are waiting', async () => {
+  const order = [];
+  const use = (handle, name) => transact(handle, async () => order.push(name));
+  await Promise.all([...['job 1', 'job 2', 'job 3'].map((name) => use(database.jobDb, name)), use(db, 'request')]);
+  assert.ok(order.indexOf('request') < order.indexOf('job 2'), order.join());
+});
+
 test('every commit is synced to disk', async (t) => {
   await sql`create table synced (n integer)`.execute(db);
   const { mock } = t.mock.method(fs, 'fsyncSync');

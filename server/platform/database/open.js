@@ -1,6 +1,7 @@
 import { Kysely } from 'kysely';
 import { Signals } from '../signals.js';
 import { Dialect } from './dialect.js';
+import { behindRequests } from './embedded-pool.js';
 import { ownFolder } from './folder-owner.js';
 import { migrate } from './migrate.js';
 import { openPostgres } from './postgres.js';
@@ -14,21 +15,30 @@ async function openEngine({ databaseUrl, dataDir, inMemory }, log) {
   const owner = inMemory ? null : await ownFolder(dataDir);
   const { embeddedUpkeep, openEmbedded, openInMemory } = await import('./embedded.js');
   const { pool, close } = await (inMemory ? openInMemory() : openEmbedded(dataDir, log));
-  return { pool, owner, jobs: [embeddedUpkeep], close: () => close().then(owner?.release) };
+  return {
+    pool,
+    jobPool: behindRequests(pool),
+    owner,
+    jobs: [embeddedUpkeep],
+    close: () => close().then(owner?.release),
+  };
 }
+
+const kyselyOn = (pool) => new Kysely({ dialect: new Dialect(pool) });
 
 /** Opens PostgreSQL or the embedded database as it stands, with no migration. */
 export async function connectDatabase(config, log) {
   const engine = await openEngine(config, log);
-  const db = new Kysely({ dialect: new Dialect(engine.pool) });
+  const db = kyselyOn(engine.pool);
   return { ...engine, db, close: () => db.destroy().then(engine.close) };
 }
 
-/** Opens and migrates the database. `jobs` is the upkeep that its engine needs. */
+/** Opens and migrates the database. `jobs` is the upkeep that its engine needs, and `jobDb` is what all jobs use. */
 export async function openDatabase(config, log) {
-  const { db, listen, jobs, owner, ...connection } = await connectDatabase(config, log);
+  const { db, jobPool, listen, jobs, owner, ...connection } = await connectDatabase(config, log);
   const signals = new Signals().setMaxListeners(0);
-  attachSignals(db, signals);
+  const jobDb = jobPool ? kyselyOn(jobPool) : db;
+  for (const each of [db, jobDb]) attachSignals(each, signals);
   const close = () => signals.drained().then(connection.close);
 
   try {
@@ -39,5 +49,5 @@ export async function openDatabase(config, log) {
     await close();
     throw error;
   }
-  return { db, signals, jobs, owner, close };
+  return { db, jobDb, signals, jobs, owner, close };
 }
