@@ -20,7 +20,8 @@ export function barToCalling({ phone, consent, doNotCall }) {
 
 /** Why a call is no longer wanted for the lead as it now stands, or null. */
 export function whyUnwanted(call, lead) {
-  return purposeOfCall(lead) === call.purpose && lead.storeId === call.storeId ? barToCalling(lead) : 'lead_moved';
+  if (purposeOfCall(lead) !== call.purpose || lead.storeId !== call.storeId) return 'lead_moved';
+  return barToCalling(lead) ?? (call.dialled && call.dialled !== lead.phone ? 'number_changed' : null);
 }
 
 /** A customer from an offline source may be standing in the showroom. */

@@ -36,6 +36,10 @@ export async function lookUpDoNotCall(db, leads) {
   return (lead) => listed.size > 0 && phonesOf(lead).some((phone) => listed.has(phone));
 }
 
+/** Whose phones to list when the person on a call asks to stop. A number that the lead has since lost was a stranger's. */
+export const phonesOfCallee = ({ dialled }, lead) =>
+  dialled && !phonesOf(lead).includes(dialled) ? [dialled] : phonesOf(lead);
+
 /** Lists the phones. Every lead that holds one, in any store, is told so and loses its pending call. */
 export async function stopCalling(batch, phones) {
   if (phones.length === 0) return;

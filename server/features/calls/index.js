@@ -10,7 +10,12 @@ import { sendMessages, withdrawMessages } from './sms.js';
 async function forgetErasedCustomers(tx, events) {
   const leadIds = events.map(({ leadId }) => leadId);
   await cancelCalls(tx, await lockOpenCalls(tx, leadIds), 'lead_moved');
-  await tx.updateTable('robotCalls').set({ transcriptSummary: null }).where(isAny('leadId', leadIds)).execute();
+  await tx
+    .updateTable('robotCalls')
+    .set({ transcriptSummary: null, dialled: null })
+    .where(isAny('leadId', leadIds))
+    .execute();
+  await tx.updateTable('phoneCalls').set({ dialled: null }).where(isAny('leadId', leadIds)).execute();
   await withdrawMessages(tx, leadIds);
 }
 

@@ -9,12 +9,11 @@ import { conflict, Refusal } from '../../platform/errors.js';
 import { newId } from '../../platform/ids.js';
 import { addFollowUp } from '../leads/follow-ups.js';
 import { changeLeads } from '../leads/lead-batch.js';
-import { phonesOf } from '../leads/lead-rows.js';
 import { readLead } from '../leads/queries.js';
 import { requirePackages } from '../packages/in-service.js';
 import { noteProviderHealth, providerRequest } from '../packages/providers.js';
 import { recordUsage } from '../packages/usage.js';
-import { refusalOfBar, stopCalling } from './do-not-call.js';
+import { phonesOfCallee, refusalOfBar, stopCalling } from './do-not-call.js';
 import { loadSeats, seatOf } from './work-seats.js';
 
 const NOTES = { unreachable: 'No answer', invalid_number: 'The number does not exist' };
@@ -46,6 +45,7 @@ async function openCall(tx, config, caller, leadId) {
     userId: caller.id,
     storeId: lead.storeId,
     packageId,
+    dialled: lead.phone,
     requestedAt: clock.now(),
   });
   const fields = { phone: lead.phone, name: lead.name, workNumber: seat.number, staffPhone: seat.staffPhone };
@@ -72,7 +72,7 @@ async function logCall(batch, call, { result, transcriptSummary, durationSec, do
   if ((await lockRow(tx, 'phoneCalls', call.id)).durationSec !== null) return;
   const callDurationSec = durationSec ?? 0;
   await updateRow(tx, 'phoneCalls', call.id, { result, durationSec: callDurationSec });
-  if (doNotCall) await stopCalling(batch, phonesOf(lead));
+  if (doNotCall) await stopCalling(batch, phonesOfCallee(call, lead));
 
   // A call that ends after its lead has left the store stays in the story, and resets no other store's deadline.
   if (result !== 'failed' && lead.storeId === call.storeId && canMove(lead, 'followUp')) {

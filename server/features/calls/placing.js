@@ -99,11 +99,9 @@ async function takeCallable(tx, provider, room, waitOf) {
 async function startSending(tx, config, provider, calls) {
   if (calls.length === 0) return [];
   const leaseEnds = after(clock.now(), SENDING_LEASE_MS);
-  await tx
-    .updateTable('robotCalls')
-    .set({ state: 'sending', packageId: provider.id, dueAt: leaseEnds, seatHeldUntil: leaseEnds })
-    .where(isAny('id', idsOf(calls)))
-    .execute();
+  const sending = { state: 'sending', packageId: provider.id, dueAt: leaseEnds, seatHeldUntil: leaseEnds };
+  const rows = calls.map(({ id, lead }) => ({ id, dialled: lead.phone, ...sending }));
+  await updateRows(tx, 'robotCalls', rows, ['dialled', ...Object.keys(sending)]);
   if (provider.downSince) await updateRow(tx, 'packages', provider.id, { probeAt: leaseEnds });
   pushRefresh(
     tx,

@@ -5,7 +5,7 @@ import { distinct, groupBy, idsOf, indexBy } from '../../platform/collections.js
 import { updateRows } from '../../platform/database/rows.js';
 import { packagesInService } from '../packages/in-service.js';
 import { loadRulebook } from '../rules/rulebook.js';
-import { cancelCalls, insertCalls, lockOpenCalls, ROBOT } from './call-rows.js';
+import { callsChanged, cancelCalls, insertCalls, lockOpenCalls, ROBOT } from './call-rows.js';
 import { createTimetable } from './calling-hours.js';
 import { lookUpDoNotCall } from './do-not-call.js';
 
@@ -95,7 +95,21 @@ export const LEAD_CHANGES = [
   'test_drive.started',
   'quote.created',
   'lead.edited',
+  'lead.consent_refused',
 ];
+const DECIDES_A_CALL = ['phone', 'otherPhones', 'sourceId'];
+const startsAWait = ({ type, data }) =>
+  STARTS_A_WAIT.has(type) || (type === 'lead.edited' && DECIDES_A_CALL.some((field) => field in data.after));
+
+/** A pool lead's region and source choose the store whose calling hours it keeps. */
+async function keepToCallingHours(tx, calls, leads) {
+  const held = calls.filter(({ state, reason }) => state === 'waiting' && reason === 'hours');
+  if (held.length === 0) return;
+  const waitOf = createTimetable(await loadRulebook(tx), clock.now());
+  const retimed = held.map((call) => ({ ...call, ...waitOf(leads.get(call.leadId)) }));
+  await updateRows(tx, 'robotCalls', retimed, ['dueAt', 'reason']);
+  callsChanged(tx, retimed);
+}
 
 /** Keeps each lead's calls in step with it. A change that is not heard of here is caught before the call goes out. */
 export async function followLeads(tx, events) {
@@ -111,11 +125,14 @@ export async function followLeads(tx, events) {
     return whyUnwanted(call, leads.get(call.leadId)) ?? (by && call.state === 'waiting' ? 'answered_late' : null);
   });
   await keepInScoreOrder(tx, kept, leads);
+  await keepToCallingHours(tx, kept, leads);
 
   // A round that the robot began goes on, whoever asked for it.
   const hadCall = new Set(calls.map(({ leadId }) => leadId));
-  const isMidRound = (lead) => resultBy.get(lead.id) === ROBOT.kind || (resultBy.has(lead.id) && hadCall.has(lead.id));
-  const waiting = leadsOf(events.filter(({ type }) => STARTS_A_WAIT.has(type))).filter(purposeOfCall);
+  const edited = new Set(events.filter(({ type }) => type === 'lead.edited').map(({ leadId }) => leadId));
+  const isMidRound = ({ id }) =>
+    resultBy.get(id) === ROBOT.kind || (hadCall.has(id) && (resultBy.has(id) || edited.has(id)));
+  const waiting = leadsOf(events.filter(startsAWait)).filter(purposeOfCall);
   await queueCalls(tx, waiting.filter(isMidRound));
   await queueAutomaticCalls(
     tx,

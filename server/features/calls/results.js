@@ -4,12 +4,11 @@ import { whyUnwanted } from '../../../domain/robot.js';
 import { idsOf, indexBy } from '../../platform/collections.js';
 import { isAny, updateRows } from '../../platform/database/rows.js';
 import { changeLeads } from '../leads/lead-batch.js';
-import { phonesOf } from '../leads/lead-rows.js';
 import { toResponsible, toWatchers } from '../notices/audiences.js';
 import { notify, push } from '../notices/notify.js';
 import { recordUsage } from '../packages/usage.js';
 import { callsChanged, cancelCalls, ROBOT } from './call-rows.js';
-import { stopCalling } from './do-not-call.js';
+import { phonesOfCallee, stopCalling } from './do-not-call.js';
 import { failCalls } from './failures.js';
 import { applyFindings } from './findings.js';
 import { queueCalls } from './queue.js';
@@ -125,7 +124,7 @@ async function takeOnePerLead(batch, given) {
   // A call that timed out in silence has been counted and tried again already.
   const failed = wanted.filter(({ call, result }) => result === 'failed' && call.result === 'pending');
   await failCalls(tx, callsOf(failed), 'provider');
-  const stopped = reports.filter(({ doNotCall }) => doNotCall).flatMap(({ lead }) => phonesOf(lead));
+  const stopped = reports.filter(({ doNotCall }) => doNotCall).flatMap(({ call, lead }) => phonesOfCallee(call, lead));
   await stopCalling(batch, stopped);
   await applyResults(
     batch,

@@ -50,7 +50,7 @@ async function openOrdersFor(db, caller, coupon, q) {
   const open = inScope(selectOrders(db), caller, { store: 'orders.storeId', owner: 'orders.ownerId' }).where(
     IS_OPEN_ORDER,
   );
-  return (q ? open.where(await foundByText(db, 'orders', q)) : open)
+  return (q ? open.where(await foundByText(db, caller, 'orders', q)) : open)
     .orderBy(sql`orders.lead_id is not distinct from ${coupon.leadId}`, 'desc')
     .orderBy(sql`orders.coupon_amount > 0`)
     .orderBy('orders.id', 'desc')

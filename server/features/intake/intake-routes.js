@@ -106,7 +106,7 @@ export const intakeRoutes = [
       kind: oneOf(FOLLOW_UP_TYPES).default('call'),
       note: optionalText(NOTES_LIMIT),
       reason: optionalText(500),
-      at: instant.optional(),
+      at: instant.nullish(),
     }),
     write(tx, { caller, params, body }) {
       if (caller.paused) throw paused();

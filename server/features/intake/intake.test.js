@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import iconv from 'iconv-lite';
 import { DAY, HOUR } from '../../../domain/calendar.js';
 import { clock } from '../../platform/clock.js';
 import { openProvider } from '../../testing/provider.js';
@@ -32,11 +33,14 @@ const googleLead = (system, fields) => ({
 
 test('JSON in another charset keeps its accents where that is named, and is refused where it is not', async () => {
   const system = await world.addIntegration();
-  const bytes = Buffer.from(JSON.stringify({ name: 'Zoë Müller', phone: newPhone() }), 'latin1');
+  const bytes = iconv.encode(JSON.stringify({ name: 'Zoë O’Šimek', phone: newPhone() }), 'cp1252');
   const { status, body } = await system.send('POST', '/intake/leads', bytes, { 'content-type': 'application/json' });
   assert.equal(status, 400);
   assert.match(body.fields.body, /not UTF-8/);
-  assert.equal((await leadOf(await sendOne(system, bytes, 'application/json; charset=ISO-8859-1'))).name, 'Zoë Müller');
+  assert.equal(
+    (await leadOf(await sendOne(system, bytes, 'application/json; charset=windows-1252'))).name,
+    'Zoë O’Šimek',
+  );
 });
 
 test('each lead of a batch gets its own outcome, and a bad one sinks no other', async () => {
@@ -70,6 +74,23 @@ test('an id repeats with the same contact or none, and names a new lead when reu
   const reused = await sendOne(system, { externalId, phone: newPhone() });
   assert.equal(reused.outcome, 'created');
   assert.equal((await system.get(address)).leadId, reused.leadId);
+});
+
+test('a known id with a faulty phone is rejected, not taken for the earlier customer', async () => {
+  const system = await world.addIntegration();
+  const results = await send(system, [
+    { externalId: 'r', phone: newPhone() },
+    { externalId: 'r', phone: '555-1234' },
+  ]);
+  assert.deepEqual(outcomesOf(results), ['created', 'rejected']);
+});
+
+test("a submission that joins a lead with no region gives it its source's", async () => {
+  const source = await admin.post('/sources', { name: 'Fair', channel: 'online', weight: 10, region: 'Coast' });
+  const phone = newPhone();
+  await sendOne(await world.addIntegration(), { phone });
+  const joined = await sendOne(await world.addIntegration({ sourceId: source.id }), { phone });
+  assert.equal((await leadOf(joined)).region, 'Coast');
 });
 
 test('a rejected submission does not use up its id', async () => {

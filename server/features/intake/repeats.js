@@ -19,10 +19,11 @@ function repeatKeyOf({ integrationId, storeId }, { externalId, enquiry }) {
 }
 
 function repeats(sender, reading, earlier, now) {
-  if (!reading.externalId) {
-    // People import a sheet again as it grows, and its old rows must not reopen their leads.
-    return now - earlier.receivedAt < DAY || (!sender.integrationId && earlier.sourceId === sender.sourceId);
-  }
+  const isFile = !sender.integrationId;
+  const isSameSource = earlier.sourceId === sender.sourceId;
+  // People import a sheet again as it grows, and its old rows must not reopen their leads.
+  if (!reading.externalId) return now - earlier.receivedAt < DAY || (isFile && isSameSource);
+  if (isFile && !isSameSource) return false;
   // An erased customer's submission has no contacts left, and a repeat must not bring them back.
   if (reading.contacts.length === 0 || !earlier.contacts) return true;
   const phonesIn = (contacts) => contacts.filter((contact) => !contact.includes('@'));

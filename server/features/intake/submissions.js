@@ -3,7 +3,7 @@ import { insertRows } from '../../platform/database/rows.js';
 import { transact } from '../../platform/database/transaction.js';
 import { newId } from '../../platform/ids.js';
 import { changeLeads } from '../leads/lead-batch.js';
-import { receiveEnquiries } from '../leads/receiving.js';
+import { receiveEnquiries, refuseAutomatedCalls } from '../leads/receiving.js';
 import { readEnquiry } from './formats/enquiry.js';
 import { announceCreated } from './outgoing/outbox.js';
 import { findRepeats } from './repeats.js';
@@ -65,6 +65,11 @@ export async function submitLeads(tx, sender, submissions) {
     const enquiries = readings.filter((_reading, index) => verdicts[index].claim).map(({ enquiry }) => enquiry);
     const received = await receiveEnquiries(batch, enquiries, sender);
     received.forEach(({ lead, outcome }, index) => Object.assign(claims[index], { leadId: lead.id, outcome }));
+    const refusing = verdicts.filter(({ first }, index) => first && !readings[index].consent);
+    await refuseAutomatedCalls(
+      batch,
+      refusing.map(({ first }) => first.leadId),
+    );
 
     const results = submissions.map((submission, index) => resultOf(submission, readings[index], verdicts[index]));
     const rows = submissions.map((submission, index) =>

@@ -12,8 +12,8 @@ import { capped, eventsOf, KEPT } from './queued.js';
 
 const EDIT_EVENTS = ['lead.edited', 'lead.edit_conflict', 'lead.entered_again'];
 
-/** The fields that the edit would change, in the form in which they are stored. */
-function differences(batch, lead, edit) {
+/** The edit's fields, in the form in which they are stored. */
+function asStored(batch, lead, edit) {
   const wanted = { ...lead, ...edit, tags: distinct(edit.tags ?? lead.tags) };
   if (edit.sourceId) requireSource(batch, edit.sourceId);
   if (edit.phone || edit.otherPhones?.length > 0) {
@@ -22,7 +22,7 @@ function differences(batch, lead, edit) {
   }
   return pick(
     wanted,
-    LEAD_FIELDS.filter((field) => field in edit && !isDeepStrictEqual(wanted[field], lead[field])),
+    LEAD_FIELDS.filter((field) => field in edit),
   );
 }
 
@@ -39,8 +39,11 @@ async function settleConflicts(batch, lead, fields, history, { editId, madeAt, b
   for (const [field, value] of Object.entries(fields)) {
     const rival = unseenEditOf(field, history, baseUpdatedAt);
     const wins = !rival || madeAt >= new Date(rival.data.madeAt);
-    if (wins) winning[field] = value;
-    if (!rival || (wins && rival.actorId === batch.actor.id)) continue;
+    const isConflict = rival && !(wins && rival.actorId === batch.actor.id);
+    const isSame = isDeepStrictEqual(value, lead[field]);
+    // Agreeing with a rival is kept too, so that a third edit made between the two cannot win.
+    if (wins && (isConflict || !isSame)) winning[field] = value;
+    if (!isConflict || isSame) continue;
 
     const ours = await versionBy(batch.actor.id, madeAt, value);
     const theirs = await versionBy(rival.actorId, rival.data.madeAt, rival.data.after[field]);
@@ -58,6 +61,8 @@ async function applyFields(batch, lead, fields, { editId, madeAt }) {
   const holder = (await indexContacts(batch, added, placeOf(lead))).holderIn(placeOf(lead), added);
   if (holder) throw await duplicateOf(batch, holder, added);
 
+  // Calls that reached nobody say nothing of a corrected number.
+  if (edited.phone !== lead.phone) edited.unreachableCount = 0;
   batch.note(lead, 'lead.edited', { editId, madeAt, before: pick(lead, Object.keys(fields)), after: fields });
   Object.assign(lead, edited);
 }
@@ -81,7 +86,7 @@ export function editLead(tx, caller, { editId, queued, updatedAt, baseUpdatedAt,
 
     const madeAt = capped(batch, updatedAt);
     const about = { editId, madeAt, baseUpdatedAt: baseUpdatedAt ?? (updatedAt && madeAt) };
-    const fields = await settleConflicts(batch, lead, differences(batch, lead, edit), history, about);
+    const fields = await settleConflicts(batch, lead, asStored(batch, lead, edit), history, about);
     if (Object.keys(fields).length > 0) await applyFields(batch, lead, fields, about);
     return lead;
   });

@@ -75,6 +75,8 @@ export function illegalMove(lead) {
 class LeadBatch {
   #entries = new Map();
   #events = [];
+  /** When the steps took place, where they are reported afterwards. */
+  happenedAt = null;
 
   constructor(tx, actor, rules) {
     Object.assign(this, { tx, actor, rules, now: clock.now() });
@@ -118,7 +120,8 @@ class LeadBatch {
   /** Adds a timeline event, credited to the store and owner that the lead has at this moment. */
   note(lead, type, data = {}, overrides = {}) {
     const { id: leadId, storeId, ownerId } = lead;
-    this.#events.push({ type, actor: this.actor, at: this.now, leadId, storeId, ownerId, data, lead, ...overrides });
+    const at = this.happenedAt ?? this.now;
+    this.#events.push({ type, actor: this.actor, at, leadId, storeId, ownerId, data, lead, ...overrides });
     this.#entries.get(leadId).isNoted = true;
   }
 

@@ -56,6 +56,14 @@ for (const order of ['first', 'last']) {
   });
 }
 
+test('the newest edit wins also where it agreed with the first', async () => {
+  const { consultant, manager, lead, edit } = await storeWithLead({ model: 'Base' });
+  await edit(consultant, { model: 'Agreed' }, 30);
+  await edit(admin, { model: 'Agreed' }, 10);
+  await edit(manager, { model: 'Between' }, 20);
+  assert.equal((await admin.get(`/leads/${lead.id}`)).model, 'Agreed');
+});
+
 test("system changes, one's own earlier edits and edits already seen are no conflict", async () => {
   const { consultant, manager, lead, edit } = await storeWithLead();
   await world.runJobs();

@@ -56,7 +56,8 @@ function leadToJoin(batch, matches, index, storeId) {
 
 async function joinLead(batch, lead, enquiry, index) {
   if (canMove(lead, 'reopen')) await reopenLeads(batch, [lead], 'enquiry');
-  const filled = fillBlanks(lead, enquiry);
+  const region = enquiry.region ?? batch.rules.sources.get(enquiry.sourceId).region;
+  const filled = fillBlanks(lead, { ...enquiry, region });
   lead.tags = lead.tags.slice(0, MOST_TAGS);
   if (phonesOf(lead).length < MOST_PHONES) addPhones(lead, phonesOf(enquiry), index);
   lead.enquiries += 1;
@@ -111,4 +112,12 @@ export async function receiveEnquiries(batch, enquiries, { sourceId, storeId: gi
     received.push({ lead, outcome: isKnown ? 'merged' : 'created' });
   }
   return received;
+}
+
+/** A sender's word that these customers want no automated calls, where it comes with no new enquiry. */
+export async function refuseAutomatedCalls(batch, leadIds) {
+  for (const lead of await batch.lock(leadIds)) {
+    if (lead.consent) batch.note(lead, 'lead.consent_refused');
+    lead.consent = false;
+  }
 }

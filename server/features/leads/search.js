@@ -18,18 +18,32 @@ function fragmentsOf(word) {
   return letters.slice(FRAGMENT_LENGTH - 1).map((_letter, start) => from(start));
 }
 
-/** The leads whose name or phones hold every word of `text`, as SQL. */
-export async function matchesSearch(db, caller, text) {
+/** What was typed, as the words or digits to look for. */
+export async function searchWords(db, caller, text) {
   const { settings } = await loadNetwork(db, caller.configurationVersion);
   const digits = phoneSearchDigits(text, settings.country);
-  const words = digits ? [digits] : fold(text).split(' ').filter(Boolean);
-  if (words.length === 0) return sql`true`;
+  return digits ? [digits] : fold(text).split(' ');
+}
+
+export const holdsAll = (text, words) =>
+  sql.join(
+    words.map((word) => sql`strpos(${text}, ${word}) > 0`),
+    sql` and `,
+  );
+
+const isLong = (word) => [...word].length >= FRAGMENT_LENGTH;
+const isCommon = (word) => /^[ -~]{0,2}$/.test(word);
+
+/** The leads whose name or phones hold every word of `text`, as SQL. */
+export async function matchesSearch(db, caller, text) {
+  const words = await searchWords(db, caller, text);
+  const isMatch = holdsAll(sql.ref('search'), words);
+  // The index would read every store's leads with a letter or two, where a store's newest fill the page at once.
+  if (!words[0] || (caller.storeId && words.every(isCommon))) return isMatch;
 
   // A short word finds so many leads that it only slows the index where there is a longer one.
-  const long = words.filter((word) => [...word].length >= FRAGMENT_LENGTH);
-  const fragments = (long.length > 0 ? long : words).flatMap(fragmentsOf).join(' & ');
-  const conditions = words.map((word) => sql`strpos(search, ${word}) > 0`);
-  return sql.join([...conditions, sql`fragments_of(search) @@ ${fragments}::tsquery`], sql` and `);
+  const fragments = (words.some(isLong) ? words.filter(isLong) : words).flatMap(fragmentsOf).join(' & ');
+  return sql`${isMatch} and fragments_of(search) @@ ${fragments}::tsquery`;
 }
 
 /** New entries wait in a list that every search reads through, and PostgreSQL files them only at 4 MB. */

@@ -6,7 +6,7 @@ import { LINK_DAYS } from '../../../domain/quote.js';
 import { clock } from '../../platform/clock.js';
 import { addOrder, addPrice, addQuote, addVehicle, CAR, newVin, PNG, uploadOf } from '../../testing/selling.js';
 import { openSocket } from '../../testing/sockets.js';
-import { worldForFile } from '../../testing/world.js';
+import { newPhone, worldForFile } from '../../testing/world.js';
 
 const world = await worldForFile();
 const { admin, nobody } = world;
@@ -201,6 +201,21 @@ describe('orders', () => {
     for (const q of ['march zoe', lead.phone, `#${order.number}`, order.vin])
       assert.deepEqual([await found(store.manager, q), await found(other.manager, q)], [[order.id], []], q);
     assert.equal((await store.consultant.get(`/quotes/${order.quoteId}`)).orderId, order.id);
+  });
+
+  test('a store cannot search its old orders for a phone that the next store was given', async () => {
+    const [store, next, phone] = [await world.addStore(), await world.addStore(), newPhone()];
+    const lead = await world.addLead(store.consultant, { name: 'Ida Brandvold' });
+    const order = await addOrder(world, store, { lead });
+    await store.manager.post(`/orders/${order.id}/cancel`, { reason: 'Moved away' });
+    await admin.post('/leads/recall', { leadIds: [lead.id], reason: 'Moved away' });
+    await admin.post('/leads/dispatch', { leadIds: [lead.id], storeId: next.id });
+    await next.manager.patch(`/leads/${lead.id}`, { phone });
+    const count = async (user, q) => (await user.list(`/orders?q=${encodeURIComponent(q)}`)).length;
+    assert.deepEqual(
+      [await count(store.manager, phone), await count(store.manager, 'brandvold'), await count(admin, phone)],
+      [0, 1, 1],
+    );
   });
 
   test('a photo is checked by content and size, and served only within scope', async () => {

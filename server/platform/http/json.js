@@ -13,22 +13,19 @@ function isTooDense(text) {
 }
 
 /** Reading other bytes as UTF-8 would quietly store a name without its accented letters. */
-function decode(bytes, contentType) {
+async function decode(bytes, contentType) {
   // Some clients claim Latin-1 whatever they send.
   if (isUtf8(bytes)) return bytes.toString();
-  const charset = /charset="?([\w-]+)/i.exec(contentType)?.[1] ?? 'UTF-8';
-  try {
-    return new TextDecoder(charset, { fatal: true }).decode(bytes);
-  } catch {
-    throw invalid({ body: `The text is not ${charset}. Send UTF-8, or name its charset in Content-Type` });
-  }
+  const charset = /charset="?(?!utf-?8)([\w-]+)/i.exec(contentType)?.[1];
+  if (!charset) throw invalid({ body: 'The text is not UTF-8. Send UTF-8, or name its charset in Content-Type' });
+  return (await import('../spreadsheets/decode-text.js')).decodeText(bytes, charset);
 }
 
 /** Parses JSON bodies, and keeps their text as `request.rawBody`. */
 export function acceptJson(app) {
   const parseJson = promisify(app.getDefaultJsonParser('error', 'error'));
   app.addContentTypeParser('application/json', { parseAs: 'buffer' }, async (request, bytes) => {
-    const text = decode(bytes, request.headers['content-type']);
+    const text = await decode(bytes, request.headers['content-type']);
     if (isTooDense(text)) throw new Refusal(413, 'too_large', 'The JSON holds too many objects and lists');
     request.rawBody = text;
     // An action such as sign-out has no body, yet many clients still label it JSON.

@@ -20,6 +20,11 @@ export const CALL_TIMELINE = {
     details: [t('callStories.logged', { count: data.followUps })],
   }),
   'lead.do_not_call': (_event, { t }) => ({ icon: 'hand-left', tone: 'red', title: t('callStories.doNotCall') }),
+  'lead.consent_refused': (_event, { t }) => ({
+    icon: 'hand-left',
+    tone: 'orange',
+    title: t('callStories.consentRefused'),
+  }),
   'lead.calls_allowed': (_event, { t }) => ({ icon: 'call', tone: 'grey', title: t('callStories.callsAllowed') }),
   'phone_call.ended': ({ data }, { t }) => ({
     icon: 'call',

@@ -1,3 +1,4 @@
+import iconv from 'iconv-lite';
 import PostalMime from 'postal-mime';
 import { MAX_LEADS, tooManyLeads } from '../limits.js';
 import { decodeXml, readAdf, withoutAdf } from './adf.js';
@@ -11,8 +12,14 @@ const unquoted = (text) => (/^>[> ]*<(adf|prospect)/im.test(text) ? text.replace
 /** What a reader of an HTML message sees, which is the XML where a mail program has escaped it. */
 const shownText = (html) => decodeEntities(html.replace(/<(br|\/p|\/div)\b[^<>]*>/gi, '\n').replace(/<[^<>]*>/g, ''));
 
+/** The parser uses TextDecoder, which on Node 20 leaves Windows-1252's curly quotes and € as control characters. */
+const mended = (text) => text?.replace(/[\x80-\x9f]+/g, (run) => iconv.decode(Buffer.from(run, 'latin1'), 'cp1252'));
+
 /** The parser gives up on a message that is nested too deep or has huge headers. Such a message holds no lead. */
-const parse = (bytes) => PostalMime.parse(bytes).catch((error) => ({ attachments: [], text: error.message }));
+async function parse(bytes) {
+  const message = await PostalMime.parse(bytes).catch((error) => ({ attachments: [], text: error.message }));
+  return { ...message, text: mended(message.text), html: mended(message.html) };
+}
 
 async function prospectsIn({ attachments, text = '', html = '' }, forwards) {
   const attached = [];

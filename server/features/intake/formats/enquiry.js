@@ -97,9 +97,15 @@ function readUsable(fields, country, lack) {
 
   const [phone = null, ...otherPhones] = readPhones(fields, country, leaveOut);
   const email = readEmail(fields.email, leaveOut);
+  const consent = readConsent(fields.consent);
   if (!phone && !email) {
     const why = lack ?? (warnings.join('. ') || 'There is no phone or email');
-    return { contacts: [], reason: `${why}. A lead needs a usable phone number or an email` };
+    // With no contact at all it may still repeat an id. With a faulty one it may be another customer.
+    return {
+      contacts: warnings.length > 0 ? undefined : [],
+      consent,
+      reason: `${why}. A lead needs a usable phone number or an email`,
+    };
   }
 
   const enquiry = {
@@ -107,7 +113,7 @@ function readUsable(fields, country, lack) {
     otherPhones,
     email,
     budget: readBudget(fields.budget, leaveOut),
-    consent: readConsent(fields.consent),
+    consent,
     tags: distinct(listOf(fields.tags, 'tags', MAX_TAGS).map((tag) => storable(tag.toLowerCase().slice(0, 40)))).slice(
       0,
       MAX_TAGS,
@@ -119,12 +125,12 @@ function readUsable(fields, country, lack) {
     if (text.length > TEXT_LIMITS[field]) warnings.push(`${field}: Cut to ${TEXT_LIMITS[field]} characters`);
     enquiry[field] = storable(text.slice(0, TEXT_LIMITS[field])) || null;
   }
-  return { enquiry, warnings, contacts: [phone, ...otherPhones, email].filter(Boolean) };
+  return { enquiry, warnings, consent, contacts: [phone, ...otherPhones, email].filter(Boolean) };
 }
 
 /**
- * Turns a submission's fields, in whatever shape they came, into `{ externalId, contacts, enquiry, warnings }`, or gives
- * the `reason` why they make no lead. A flaw in an optional field never costs the lead: staff read it in the notes.
+ * Turns a submission's fields, in whatever shape they came, into `{ externalId, contacts, consent, enquiry, warnings }`,
+ * or gives the `reason` why they make no lead. A flaw in an optional field never costs the lead: it goes in the notes.
  */
 export function readEnquiry({ fields, problem, lack }, country) {
   let externalId = null;

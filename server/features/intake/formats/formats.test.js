@@ -133,6 +133,12 @@ const MESSAGES = {
   ),
 };
 
+test('a Windows-1252 email keeps its curly quotes', async () => {
+  const raw = message('text/plain; charset=windows-1252', adf().replace('Lefèvre', 'O’Šimek'));
+  const [{ fields }] = await readEmail(iconv.encode(raw, 'cp1252'));
+  assert.equal(fields.name, 'Zoé O’Šimek');
+});
+
 for (const [shape, raw] of Object.entries(MESSAGES)) {
   test(`an email gives its lead once from ${shape}`, async () => {
     const submissions = await readEmail(Buffer.from(`From: leads@finder.example\r\n${raw}`));

@@ -121,6 +121,15 @@ test('our export imports again with the same name, note and phone', async () => 
   }
 });
 
+test('a row with an id repeats only under the same source', async () => {
+  const { manager } = await world.addStore();
+  const fair = await admin.post('/sources', { name: 'Fair', channel: 'offline', weight: 10 });
+  const file = `ID,Phone\n1,${newPhone()}`;
+  await importFile(manager, file);
+  assert.deepEqual(countsOf(await importFile(manager, file)), [0, 0, 1, 0]);
+  assert.deepEqual(countsOf(await importFile(manager, file, { sourceId: fair.id })), [0, 1, 0, 0]);
+});
+
 test('the template has only headings that are recognised', async () => {
   const template = await admin.get('/lead-imports/template?format=csv');
   const { headings, mapping } = await importFile(admin, `${template}Al,${newPhone()}`);

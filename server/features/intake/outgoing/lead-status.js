@@ -2,6 +2,7 @@ import { forbidden, found } from '../../../platform/errors.js';
 import { convertLead, loseLead } from '../../leads/closing.js';
 import { addFollowUp } from '../../leads/follow-ups.js';
 import { changeLeads } from '../../leads/lead-batch.js';
+import { capped } from '../../leads/queued.js';
 import { recallLeads } from '../../leads/recalling.js';
 import { keyOfId } from '../repeats.js';
 
@@ -48,6 +49,7 @@ export async function applyReport(tx, integration, externalId, report) {
     const lead = found((await batch.lock([leadId]))[0], 'lead');
     if (report.type !== 'follow_up') await checkIsFirstSender(tx, integration, lead.id);
     const reason = report.reason ?? report.note ?? `Reported by ${integration.name}`;
+    batch.happenedAt = capped(batch, report.at);
     await REPORTS[report.type](batch, lead, { ...report, reason });
   });
   return readStatus(tx, integration, externalId);

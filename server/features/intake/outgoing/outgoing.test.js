@@ -70,6 +70,17 @@ test('a sender follows its lead to the sale by signed webhooks, by the feed and 
   assert.equal((await system.get('/intake/leads/a1')).status, 'converted');
 });
 
+test('a reported sale counts from when the sender says that it happened', async () => {
+  const system = await world.addIntegration({ canUpdate: true });
+  const leadId = await sendLead(system);
+  await dispatch(leadId);
+  const at = new Date(clock.now() - DAY).toISOString();
+  assert.equal((await report(system, { type: 'follow_up', at: null })).status, 200);
+  await report(system, { type: 'converted', at });
+  const timeline = await admin.list(`/leads/${leadId}/timeline`);
+  assert.equal(timeline.find(({ type }) => type === 'lead.converted').at, at);
+});
+
 test('a later sender hears only of what follows its submission, and may not close the lead', async () => {
   const [first, later, reader] = await Promise.all(
     [true, true, false].map((canUpdate) => world.addIntegration({ canUpdate })),
