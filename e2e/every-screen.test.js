@@ -24,7 +24,6 @@ const SELF_CONTAINED = [
 const FILLED_FROM_COPIES = [
   'leads/new',
   'leads/id/edit',
-  'robot/by-hand',
   'calculator',
   'leads/id/quote',
   'leads/id/order',

@@ -1,19 +1,29 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, layout, radius, space } from '../constants/theme';
+import { useBrowserBack } from '../lib/useBrowserBack';
 import { useIsWide } from '../utils/useIsWide';
 import { useKeyboardHeight } from '../utils/useKeyboardHeight';
+import { DOUBLE_TAP_MS } from '../utils/useTapGuard';
 import { Button, IconButton } from './Button';
 import { Text } from './Text';
 import { SheetToast } from './Toast';
 
-/** Rises over a scrim and hugs its content; on a wide screen it is a dialog. It is open for as long as it is mounted. */
-export function Sheet({ title, subtitle, onClose, footer, children }) {
+/**
+ * Rises over a scrim and hugs its content; on a wide screen it is a dialog. It is open for as long as it is mounted.
+ * What is `shownOnce` stays when the scrim is tapped.
+ */
+export function Sheet({ title, subtitle, shownOnce, onClose, footer, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
   const isWide = useIsWide();
+  const [openedAt] = useState(Date.now);
+  // The second tap of a double tap lands on the scrim.
+  const dismiss = () => !shownOnce && Date.now() - openedAt > DOUBLE_TAP_MS && onClose();
+  useBrowserBack(onClose);
 
   return (
     <Modal
@@ -37,7 +47,7 @@ export function Sheet({ title, subtitle, onClose, footer, children }) {
         ]}
       >
         {/* With any tabIndex, even -1, a browser's first focus would land on the scrim. */}
-        <Pressable style={StyleSheet.absoluteFill} onPress={onClose} tabIndex={null} aria-hidden />
+        <Pressable style={StyleSheet.absoluteFill} onPress={dismiss} tabIndex={null} aria-hidden />
         <View style={[styles.sheet, isWide && styles.dialog, !keyboardHeight && { paddingBottom: insets.bottom }]}>
           {!isWide && <View style={styles.handle} />}
           <View style={[layout.row, styles.header]}>

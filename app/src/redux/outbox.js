@@ -133,6 +133,11 @@ export const submit = (change) => async (dispatch, getState) => {
   // On the device first, so that it outlives an app that is closed while waiting.
   await writeEntry(entry);
   const { data, error } = await dispatch(send({ ...REQUESTS[entry.kind](entry), timeout: PATIENCE_MS }));
+  // The lead may have been recalled while the note was typed. The server keeps a former owner's queued follow-up.
+  if (entry.kind === 'followUp' && error?.status === 403) {
+    const late = await dispatch(send(replayOf(entry)));
+    if (late.data) return removeEntry(entry).then(() => late.data);
+  }
   if (isPassing(error)) {
     if (userIdOf(getState()) === entry.userId) dispatch(stored(entry));
     return null;

@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
 import { after, MINUTE } from '../../../domain/calendar.js';
-import { barToCalling } from '../../../domain/robot.js';
+import { barToCalling, canRequestCall } from '../../../domain/robot.js';
 import { clock } from '../../platform/clock.js';
 import { mapPage, pageOf } from '../../platform/database/paging.js';
 import { isAny, whereGiven } from '../../platform/database/rows.js';
+import { conflict } from '../../platform/errors.js';
 import { loadNetwork } from '../accounts/network.js';
 import { changeLeads } from '../leads/lead-batch.js';
 import { phonesOf } from '../leads/lead-rows.js';
@@ -54,6 +55,7 @@ export async function listManualCalls(db, caller, page) {
 export async function recordManualCall(tx, caller, { leadId, note, doNotCall, ...finding }) {
   await changeLeads(tx, caller, async (batch) => {
     const lead = await batch.lockVisible(leadId);
+    if (!canRequestCall(lead)) throw conflict('already_cleansed', 'This lead has been dealt with meanwhile');
     if (doNotCall) await stopCalling(batch, phonesOf(lead));
     await applyFindings(batch, [{ lead, summary: note, ...finding }]);
   });

@@ -35,7 +35,8 @@ export function requestTransfer(tx, caller, { phone }) {
       .where('leadId', '=', lead.id)
       .where('requesterId', '=', caller.id)
       .executeTakeFirst();
-    const request = { type: TRANSFER, refId: lead.id, leadId: lead.id, storeId: lead.storeId, details: { ownerName } };
+    const details = { ownerName, isClosed: !isOpen(lead) };
+    const request = { type: TRANSFER, refId: lead.id, leadId: lead.id, storeId: lead.storeId, details };
     const { id, status } = asked ?? (await requestApproval(tx, caller, request));
     return { id, status, ownerName };
   });

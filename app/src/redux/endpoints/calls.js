@@ -10,7 +10,7 @@ export const useRequestRobotCall = command('POST', '/robot-calls');
 export const useCancelRobotCall = command('POST', '/robot-calls/:id/cancel');
 export const useVerifyLeads = command('POST', '/leads/verify');
 
-export const useManualCalls = pagedQuery('/manual-calls');
+export const useManualCalls = pagedQuery('/manual-calls', { offline: false });
 export const useRecordManualCall = command('POST', '/manual-calls');
 
 export const useDoNotCallList = pagedQuery('/do-not-call');

@@ -7,13 +7,19 @@ import { layout } from '../../constants/theme';
 import { useApprove, useReject } from '../../redux/endpoints/routing';
 import { useToast } from '../../redux/toast';
 import { joinParts } from '../../utils/joinParts';
+import { useTapGuard } from '../../utils/useTapGuard';
 
 export function Decision({ approval: { id, type, leadName } }) {
   const { t } = useTranslation();
   const toast = useToast();
   const [approve, reject] = [useApprove(), useReject()];
+  const { hold, isHeld } = useTapGuard();
   const typeName = t(`approvals.type.${type}`);
-  const announce = ({ status }) => toast(t(`approvals.news.${status}`, { type: typeName }));
+  const announce = ({ status }) => toast(joinParts(t(`approvals.news.${status}`, { type: typeName }), leadName));
+  function approveNow() {
+    hold();
+    return approve({ id }).then(announce);
+  }
   const rejection = (close) => (
     <ReasonSheet
       title={t('approvals.reject')}
@@ -31,7 +37,8 @@ export function Decision({ approval: { id, type, leadName } }) {
         grow
         icon="checkmark"
         title={t('approvals.approve')}
-        onPress={() => approve({ id }).then(announce)}
+        disabled={isHeld}
+        onPress={approveNow}
       />
     </View>
   );

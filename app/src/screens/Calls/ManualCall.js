@@ -1,5 +1,5 @@
 import { openURL } from 'expo-linking';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CALL_RESULTS } from '../../../../domain/lifecycle';
@@ -16,10 +16,8 @@ import { layout } from '../../constants/theme';
 import { useRecordManualCall } from '../../redux/endpoints/calls';
 import { useToast } from '../../redux/toast';
 import { useFormat } from '../../utils/useFormat';
+import { useTapGuard } from '../../utils/useTapGuard';
 import { LeadBadges } from '../Leads/LeadBadges';
-
-// The next lead's buttons appear under the same thumb, and a double tap must not judge that lead too.
-const DOUBLE_TAP_MS = 400;
 
 function Customer({ lead }) {
   const { t } = useTranslation();
@@ -75,16 +73,14 @@ export function ManualCall({ lead, subtitle, onDone, children }) {
   const { t } = useTranslation();
   const record = useRecordManualCall();
   const [heard, setHeard] = useState({ note: '', storeContacted: null, doNotCall: false });
-  const [isHeld, setHeld] = useState(true);
-  useEffect(() => {
-    const hold = setTimeout(setHeld, DOUBLE_TAP_MS, false);
-    return () => clearTimeout(hold);
-  }, []);
+  const [isSaving, setSaving] = useState(false);
+  const { hold, isHeld } = useTapGuard();
   const hear = (field) => (value) => setHeard({ ...heard, [field]: value });
 
   async function save(result) {
-    setHeld(true);
-    const { status, storeName } = await record({ leadId: lead.id, result, ...heard }).finally(() => setHeld(false));
+    hold();
+    setSaving(true);
+    const { status, storeName } = await record({ leadId: lead.id, result, ...heard }).finally(() => setSaving(false));
     const outcome = status === 'valid' && storeName ? 'atStore' : 'saved';
     onDone(t(`manualCleansing.${outcome}`, { name: lead.name, storeName, result: t(`callResults.${result}`) }));
   }
@@ -96,7 +92,7 @@ export function ManualCall({ lead, subtitle, onDone, children }) {
           <Button
             kind={result === 'reachable_interested' ? 'primary' : 'outline'}
             title={t(`manualCleansing.result.${result}`)}
-            disabled={isHeld}
+            disabled={isHeld || isSaving}
             onPress={() => save(result)}
           />
         </View>

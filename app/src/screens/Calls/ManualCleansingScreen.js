@@ -9,7 +9,10 @@ import { ManualCall } from './ManualCall';
 
 export function ManualCleansingScreen() {
   const { t } = useTranslation();
-  const query = useManualCalls();
+  const latest = useManualCalls(undefined, { refetchOnMountOrArgChange: true });
+  // A list from an earlier visit may start with a lead that has been dealt with since.
+  const [openedAt] = useState(Date.now);
+  const query = latest.fulfilledTimeStamp >= openedAt ? latest : { ...latest, data: undefined, items: [] };
   const { items, hasNextPage, isFetching, isError, fetchNextPage } = query;
   const [passedIds, setPassedIds] = useState([]);
   const [lastOutcome, setLastOutcome] = useState(null);

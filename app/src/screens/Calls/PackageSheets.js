@@ -74,6 +74,7 @@ export function SecretSheet({ secret, onClose }) {
   const { t } = useTranslation();
   return (
     <Sheet
+      shownOnce
       title={t('packages.secret.title')}
       onClose={onClose}
       footer={<Button large title={t('common.done')} onPress={onClose} />}

@@ -22,7 +22,12 @@ export function CurlLine({ apiKey }) {
 export function SecretsSheet({ secrets: { name, key, webhookSecret }, onClose }) {
   const { t } = useTranslation();
   return (
-    <Sheet title={name} onClose={onClose} footer={<Button large title={t('common.done')} onPress={onClose} />}>
+    <Sheet
+      shownOnce
+      title={name}
+      onClose={onClose}
+      footer={<Button large title={t('common.done')} onPress={onClose} />}
+    >
       <Banner tone="orange" icon="key-outline" text={t('integrations.shownOnce')} />
       {key && <CopyBox label={t('integrations.key')} text={key} />}
       {webhookSecret && <CopyBox label={t('integrations.webhookSecret')} text={webhookSecret} />}

@@ -44,7 +44,9 @@ function FollowUpSheet({ lead, entry, onClose }) {
     schema,
     defaults: entry?.fields ?? { type: 'call', note: '' },
     async save(fields) {
-      await saveChange({ id, leadId: lead.id, leadName: lead.name, fields }, () => t('followUp.saved'));
+      await saveChange({ id, leadId: lead.id, leadName: lead.name, fields }, ({ kept }) =>
+        t(kept ? 'followUp.kept' : 'followUp.saved'),
+      );
       onClose();
     },
   });

@@ -8,7 +8,7 @@ import { optionsOf } from '../../components/Picker';
 import { CAN_PICK_CONTACT, pickContact } from '../../lib/pickContact';
 import { randomId } from '../../lib/randomId';
 import { useStores } from '../../redux/endpoints/accounts';
-import { useOutbox } from '../../redux/outbox';
+import { useOutbox, useSubmit } from '../../redux/outbox';
 import { useProfile } from '../../redux/session';
 import { useSaveChange } from '../Offline/useSaveChange';
 import { LeadFormScreen } from './LeadFormScreen';
@@ -61,6 +61,14 @@ export function LeadEntryScreen({ navigation, route }) {
     },
   });
 
+  // The server adds a queued duplicate's notes to the existing lead.
+  const submit = useSubmit('lead');
+  function keepNotes() {
+    const { name, sourceId, storeId, notes } = form.getValues();
+    const [entryId, fields] = [randomId(), { name, phone: form.failure.phone, sourceId, storeId, notes, queued: true }];
+    return notes?.trim() && submit({ id: entryId, leadId: entryId, leadName: name, fields });
+  }
+
   async function importContact() {
     const contact = await pickContact();
     if (!contact) return;
@@ -78,7 +86,7 @@ export function LeadEntryScreen({ navigation, route }) {
     <Button kind="outline" icon="person-circle-outline" title={t('leads.entry.contacts')} onPress={importContact} />
   );
   return (
-    <LeadFormScreen form={form} title={t('screens.LeadEntry')} actions={actions}>
+    <LeadFormScreen form={form} title={t('screens.LeadEntry')} actions={actions} onDuplicate={keepNotes}>
       {role === 'admin' && <Destination form={form} />}
     </LeadFormScreen>
   );

@@ -4,6 +4,7 @@ import { canMove } from '../../../../domain/lifecycle';
 import { Button, IconButton } from '../../components/Button';
 import { Loaded, LoadFailure } from '../../components/QueryStates';
 import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
 import { layout } from '../../constants/theme';
 import { useOpen } from '../../navigation/AreasContext';
 import { useFollowUpForm } from '../../redux/followUpForm';
@@ -13,7 +14,7 @@ import { joinParts } from '../../utils/joinParts';
 import { useIsWide } from '../../utils/useIsWide';
 import { UnsentCard } from '../Offline/UnsentCard';
 import { CallButton } from './CallButton';
-import { LeadFacts } from './LeadSummary';
+import { LeadFacts, LeadSummary } from './LeadSummary';
 import { savedLeads } from './savedLeads';
 import { useLeadAsEdited } from './useLeadAsEdited';
 import { isErased, WholeLead } from './WholeLead';
@@ -79,11 +80,13 @@ export function LeadScreen({ route }) {
       {outline ? (
         <>
           <LoadFailure query={query} />
+          {outline.rating && <LeadSummary lead={outline} />}
           <LeadFacts lead={outline} />
         </>
       ) : (
         <Loaded query={query}>{(loaded) => <WholeLead lead={loaded} />}</Loaded>
       )}
+      {query.error?.status === 403 && <Text variant="caption">{t('leads.movedOn')}</Text>}
     </Screen>
   );
 }

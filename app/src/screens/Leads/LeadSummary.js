@@ -34,7 +34,10 @@ export function LeadSummary({ lead, lastNoted }) {
       {lead.nextFollowUpAt && (
         <>
           <Fact label={t('leads.field.deadline')} value={format.dateTime(lead.nextFollowUpAt)} />
-          <Fact label={t('leads.field.missesLeft')} value={Math.max(1, lead.maxMisses - lead.misses)} />
+          <Fact
+            label={t('leads.field.missesLeft')}
+            value={lead.maxMisses && Math.max(1, lead.maxMisses - lead.misses)}
+          />
         </>
       )}
       {lastNoted && (

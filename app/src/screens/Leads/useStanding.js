@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { isOpen } from '../../../../domain/lifecycle';
+import { barToCalling } from '../../../../domain/robot';
 import { joinParts } from '../../utils/joinParts';
 import { useFormat } from '../../utils/useFormat';
 
 const hasPassed = (time) => Boolean(time) && new Date(time) <= new Date();
 
-export const describePoolReason = ({ poolReason, status, phone }, t) =>
-  t(`leads.poolReason.${poolReason ?? (status === 'cleansing' && !phone ? 'no_phone' : status)}`);
+const isBarred = (lead) => lead.status === 'cleansing' && barToCalling(lead);
+
+export const describePoolReason = (lead, t) =>
+  t(`leads.poolReason.${lead.poolReason ?? (isBarred(lead) || lead.status)}`);
 
 /** What the lead is waiting for, as `{ text, tone }`: its deadline in a store, its reason and age in the pool. */
 export function useStanding(lead) {
@@ -21,5 +24,5 @@ export function useStanding(lead) {
   if (!isOpen(lead))
     return { text: joinParts(t(`leads.closed.${lead.status}`, { when }), lead.lostReason), tone: 'grey' };
   const reason = describePoolReason(lead, t);
-  return { text: joinParts(reason, when), tone: lead.status === 'cleansing' ? 'grey' : 'orange' };
+  return { text: joinParts(reason, when), tone: lead.status === 'cleansing' && !isBarred(lead) ? 'grey' : 'orange' };
 }

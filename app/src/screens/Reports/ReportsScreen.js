@@ -44,7 +44,7 @@ function Funnel({ overview: { reports, measures }, onOpen }) {
   );
 }
 
-function ReportTile({ name, figure, onPress }) {
+function ReportTile({ name, figure, cancelled, onPress }) {
   const { t } = useTranslation();
   const format = useFormat();
   const summary = useWording().summary(figure);
@@ -60,6 +60,11 @@ function ReportTile({ name, figure, onPress }) {
       <View>
         <Text variant="strong">{t(`reports.name.${name}`)}</Text>
         {summary && <Text variant="caption">{summary}</Text>}
+        {cancelled > 0 && (
+          <Text variant="caption" tone="red">
+            {t('reports.cancelledToo', { shown: format.number(cancelled) })}
+          </Text>
+        )}
       </View>
     </Card>
   );
@@ -84,6 +89,7 @@ export function ReportsScreen() {
                   key={name}
                   name={name}
                   figure={overview.measures[overview.reports[name][0]]}
+                  cancelled={name === 'orders' && overview.measures.cancellations.count}
                   onPress={() => openReport(name)}
                 />
               ))}

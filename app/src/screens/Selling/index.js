@@ -1,5 +1,6 @@
 import { ADMINS, STAFF, STORE_STAFF } from '../../../../domain/roles';
 import { DiscountDetails, OrderDetails } from './approvalDetails';
+import { DrivesToday } from './DrivesToday';
 import { KeepRatesOffline } from './KeepRatesOffline';
 import { LeadSales, SellingActions } from './LeadSales';
 import { SELLING_TIMELINE } from './timelineEntries';
@@ -25,6 +26,7 @@ export default {
     VinPrefixes: { path: 'catalogue/vin-prefixes', roles: ADMINS },
     Terms: { path: 'catalogue/test-drive-terms', roles: ADMINS },
   },
+  homePanels: [DrivesToday],
   leadActions: [SellingActions],
   leadPanels: [LeadSales],
   approvalDetails: { discount: DiscountDetails, order: OrderDetails },

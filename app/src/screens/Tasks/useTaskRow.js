@@ -4,6 +4,7 @@ import { useChangeTask } from '../../redux/endpoints/tasks';
 import { useFollowUpForm } from '../../redux/followUpForm';
 import { useOutbox } from '../../redux/outbox';
 import { useFormat } from '../../utils/useFormat';
+import { useTapGuard } from '../../utils/useTapGuard';
 
 export const titleOf = (task, t) => (task.kind === 'follow_up' ? t('tasks.followUp') : task.title);
 
@@ -17,6 +18,7 @@ export function useTaskRow(task, onEdit) {
   const open = useOpen();
   const openFollowUp = useFollowUpForm();
   const changeTask = useChangeTask();
+  const { hold, isHeld } = useTapGuard();
   const { id, lead, dueAt } = task;
   const isManual = task.kind === 'manual';
   const isLogged = useOutbox().some(
@@ -30,6 +32,10 @@ export function useTaskRow(task, onEdit) {
   function when() {
     if (task.done) return t('tasks.doneAt', { when: dateTime(task.doneAt) });
     return done ? t('outbox.unsent') : t(isOverdue ? 'tasks.overdue' : 'tasks.due', { when: dateTime(dueAt) });
+  }
+  function toggle() {
+    hold();
+    return changeTask({ id, done: !done });
   }
   const openLead = lead ? () => open('Lead', { id: lead.id }) : undefined;
 
@@ -47,8 +53,8 @@ export function useTaskRow(task, onEdit) {
       label: t('tasks.tick', { title: heading }),
       icon: done ? 'checkmark' : 'ellipse-outline',
       tone: done ? 'green' : 'grey',
-      ...(!isManual && (done || !lead) && { disabled: true }),
-      onPress: () => (isManual ? changeTask({ id, done: !done }) : openFollowUp(lead)),
+      ...((isHeld || (!isManual && (done || !lead))) && { disabled: true }),
+      onPress: isManual ? toggle : () => openFollowUp(lead),
     },
   };
 }

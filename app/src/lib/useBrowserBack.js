@@ -1,0 +1,2 @@
+/** A phone's Back reaches a sheet through its Modal. */
+export function useBrowserBack() {}
