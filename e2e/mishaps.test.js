@@ -42,6 +42,8 @@ test("the browser's Back asks about a half-filled sheet, and a recall meanwhile 
   await person.tap('Save');
   await person.sees('Your note is on its timeline');
   await person.sees('it has been recalled or reassigned');
+  await person.moveTo('inbox');
+  await person.sees('Asked for another store');
   assert.equal((await admin.list(`/follow-ups?leadId=${lead.id}`))[0].note, 'Coming on Friday');
   await admin.post('/leads/cleanse', { leadIds: [lead.id], result: 'reachable_not' });
 });

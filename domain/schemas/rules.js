@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { parseAmount } from '../amounts.js';
 import { joinCondition, NUMBER_FIELDS, operatorsFor, parseCondition, RATING_FIELDS, RATINGS } from '../scoring.js';
 import { id, ids, oneOf, optionalText, requiredText, text, wholeNumber } from './fields.js';
 
@@ -28,9 +29,10 @@ export const ratingRuleSchema = z
 export const pickedRatingRuleSchema = z
   .object({ field: oneOf(RATING_FIELDS), operator: text(10), value: text(480), points })
   .transform(({ operator, value, ...rule }, context) => {
-    const condition = joinCondition(operator, value);
+    const isAmount = NUMBER_FIELDS.includes(rule.field) && operator !== 'in';
+    const condition = joinCondition(operator, isAmount ? parseAmount(value) : value);
     if (parseCondition(rule.field, condition)) return { ...rule, condition };
-    const message = value && NUMBER_FIELDS.includes(rule.field) ? 'Enter digits only, such as 30000' : 'Required';
+    const message = value && NUMBER_FIELDS.includes(rule.field) ? 'Enter a number, such as 30000' : 'Required';
     context.addIssue({ code: 'custom', path: ['value'], message });
     return z.NEVER;
   });

@@ -19,7 +19,7 @@ const NOTICES = {
     type: 'lead.recalled',
     to: toStoreSide(event),
     alsoPushTo: [TO_ADMINS],
-    details: { leadId: event.recalledId },
+    details: { leadId: event.recalledId, reason: event.data.reason, neglected: event.data.neglected },
   }),
   'lead.enquired': (event) => event.storeId && { type: 'lead.enquired', to: toResponsible(event) },
 };

@@ -8,7 +8,12 @@ export const LEAD_NOTICES = {
     tone: 'blue',
     title: t(data.dispatched ? 'inbox.dispatched' : 'inbox.assigned'),
   }),
-  'lead.recalled': saying('arrow-undo', 'red', 'recalled'),
+  'lead.recalled': ({ data }, { t }) => ({
+    icon: 'arrow-undo',
+    tone: 'red',
+    title: t('inbox.recalled'),
+    details: data.neglected ? t('inbox.neglected') : data.reason,
+  }),
   'lead.enquired': saying('repeat', 'blue', 'enquired'),
   'lead.entered_again': saying('copy', 'blue', 'enteredAgain'),
   'lead.transfer_lapsed': saying('arrow-undo', 'grey', 'transferLapsed'),
