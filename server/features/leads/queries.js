@@ -96,10 +96,14 @@ export const leadsInScope = (query, caller) =>
 
 const isOpenLead = isAny('leads.status', OPEN_STATUSES);
 const isInPool = sql`leads.store_id is null and ${isOpenLead}`;
-/** Stores and the pool each have their own index by status, and only this spelling lets the planner use both. */
-const hasStatusAnywhere = (status) =>
-  sql`(leads.store_id is null and leads.status = ${status} or leads.store_id is not null and leads.status = ${status})`;
-
+/**
+ * Stores and the pool each have their own index by status, and only this spelling lets the planner use both.
+ * With a parameter it would keep a common status's plan, and read every lead to find a rare one.
+ */
+function hasStatusAnywhere(status) {
+  const hasStatus = sql`leads.status = ${sql.lit(status)}`;
+  return sql`(leads.store_id is null and ${hasStatus} or leads.store_id is not null and ${hasStatus})`;
+}
 export const firstUnmetDeadline = sql`coalesce(leads.overdue_since, leads.next_follow_up_at)`;
 
 /** Named sets of leads. Home counts them and the list shows them, so the two always agree. */
