@@ -5,8 +5,8 @@ const ITEMS_A_RUN = 200;
 /**
  * Lets concurrent callers share one run. `join(item)` waits for the run under way, if any, and
  * goes with the other items into the next `run(items)`, which answers a result for each. A run always starts after its
- * callers arrived, so none is given a stale answer. Where runs are dear, `gatherMs` lets more callers join one that
- * had to wait anyway; a caller who finds nothing under way never waits.
+ * callers arrived, so none is given a stale answer. Where runs are dear, the next waits up to `gatherMs` for as many
+ * callers as were last seen together; a lone caller never waits.
  */
 export function shareRuns(run, { most = ITEMS_A_RUN, gatherMs = 0 } = {}) {
   const waiting = [];
@@ -28,8 +28,11 @@ export function shareRuns(run, { most = ITEMS_A_RUN, gatherMs = 0 } = {}) {
     while (waiting.length > 0) {
       // The embedded database answers without yielding, so requests that have arrived get their turn to join here.
       await new Promise(setImmediate);
-      await settle(waiting.splice(0, most));
-      if (gatherMs > 0 && waiting.length > 0 && waiting.length < most) await sleep(gatherMs);
+      const group = waiting.splice(0, most);
+      await settle(group);
+      const together = Math.min(most, group.length + waiting.length);
+      const until = performance.now() + gatherMs;
+      while (together > 1 && waiting.length < together && performance.now() < until) await sleep(1);
     }
     isBusy = false;
   }

@@ -12,7 +12,7 @@ import { forLog } from './storable.js';
 
 const TEST_LEAD = 'A test lead, which creates nothing';
 const SHARED_UP_TO_LEADS = 20;
-const GATHER_MS = 3;
+const GATHER_MS = 10;
 
 export const senderOf = (integration) => ({
   actor: integration,
