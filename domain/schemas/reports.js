@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { day, id, oneOf, pageQuery, text } from './fields.js';
 
+export const EXPORT_FORMATS = ['csv', 'xlsx'];
+
 const recentDay = day.refine((value) => value >= '1900', 'Enter a date from 1900 on');
 
 export const dayRange = z
@@ -16,7 +18,7 @@ export const reportQuery = dayRange.safeExtend({
 export const reportRowsQuery = reportQuery.safeExtend({
   ...pageQuery.shape,
   kind: text(200).optional(),
-  format: oneOf(['csv', 'xlsx']).optional(),
+  format: oneOf(EXPORT_FORMATS).optional(),
 });
 
 /** The name of an exported file, without its extension. */
