@@ -2,7 +2,7 @@ import { isIP } from 'node:net';
 import { after, MINUTE } from '../../../domain/calendar.js';
 import { clock } from '../../platform/clock.js';
 import { idsOf } from '../../platform/collections.js';
-import { findRow, insertRow, isAny, updateRow } from '../../platform/database/rows.js';
+import { findRow, insertRow, isAny } from '../../platform/database/rows.js';
 import { transact } from '../../platform/database/transaction.js';
 import { found, invalid, Refusal } from '../../platform/errors.js';
 import { recordChange } from '../../platform/http/editable-table.js';
@@ -67,23 +67,26 @@ async function collect({ db, outbound, stopping }, { host, port, security, accou
   }
 }
 
-async function poll(context, mailbox, integration) {
+async function poll(context, mailbox, integration, leaseEnds) {
   const { hasMore, problem = null } = await collect(context, mailbox, integration).then(
     (more) => ({ hasMore: more }),
     (error) => ({ problem: storable((error.responseText ?? error.message).slice(0, 300)) }),
   );
   const checkedAt = clock.now();
-  await updateRow(context.db, 'mailboxes', mailbox.id, {
-    checkedAt,
-    problem,
-    dueAt: after(checkedAt, hasMore ? 0 : POLL_EVERY_MS),
-  });
+  // Settings that were saved meanwhile have ended the lease, and are due for a poll of their own.
+  await context.db
+    .updateTable('mailboxes')
+    .set({ checkedAt, problem, dueAt: after(checkedAt, hasMore ? 0 : POLL_EVERY_MS) })
+    .where('id', '=', mailbox.id)
+    .where('dueAt', '=', leaseEnds)
+    .execute();
 }
 
 export const pollMailboxes = {
   name: 'poll-mailboxes',
   everyMs: 5000,
   async run(context) {
+    const leaseEnds = after(clock.now(), LEASE_MS);
     const mailboxes = await transact(context.db, async (tx) => {
       const due = tx
         .selectFrom('mailboxes')
@@ -94,14 +97,14 @@ export const pollMailboxes = {
       if (claimed.length > 0)
         await tx
           .updateTable('mailboxes')
-          .set({ dueAt: after(clock.now(), LEASE_MS) })
+          .set({ dueAt: leaseEnds })
           .where(isAny('id', idsOf(claimed)))
           .execute();
       return claimed;
     });
     if (mailboxes.length === 0) return false;
     const { byId } = await loadIntegrations(context.db);
-    await Promise.all(mailboxes.map((mailbox) => poll(context, mailbox, byId.get(mailbox.id))));
+    await Promise.all(mailboxes.map((mailbox) => poll(context, mailbox, byId.get(mailbox.id), leaseEnds)));
     return true;
   },
 };
