@@ -12,7 +12,7 @@ export const LEAD_NOTICES = {
     icon: 'arrow-undo',
     tone: 'red',
     title: t('inbox.recalled'),
-    details: data.neglected ? t('inbox.neglected') : data.reason,
+    details: [data.neglected ? t('inbox.neglected') : data.reason],
   }),
   'lead.enquired': saying('repeat', 'blue', 'enquired'),
   'lead.entered_again': saying('copy', 'blue', 'enteredAgain'),
