@@ -4,7 +4,7 @@ import { onStop } from './stopping.js';
 
 const RESTART_DELAY_MS = 1000;
 // By default V8 and malloc each keep spare memory as if the process had the machine to itself.
-const V8_FLAGS = ['--max-semi-space-size=8', '--heap-growing-percent=70'];
+const V8_FLAGS = ['--max-semi-space-size=16', '--heap-growing-percent=70'];
 const MALLOC_SETTINGS = { MALLOC_ARENA_MAX: '2' };
 
 /** Keeps `count` API processes running. */

@@ -2,6 +2,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 
 const RECONNECT_MS = 1000;
+// A new connection must prepare each statement again, so a short lull should not close one.
+const KEEP_IDLE_MS = 300_000;
 export const APPLICATION_NAME = 'forecourt';
 
 /** A PostgreSQL server, shared by any number of API processes. */
@@ -15,7 +17,7 @@ export function openPostgres(connectionString, log) {
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
   };
-  const pool = new pg.Pool({ ...settings, max: 10 });
+  const pool = new pg.Pool({ ...settings, max: 10, idleTimeoutMillis: KEEP_IDLE_MS });
   const onLostConnection = (err) => log.warn({ err }, 'A database connection was lost');
   pool.on('error', onLostConnection);
   pool.on('connect', (client) => client.on('error', onLostConnection));
