@@ -1,9 +1,13 @@
+import { sql } from 'kysely';
 import { clock } from './clock.js';
 import { distinct } from './collections.js';
 import { insertRows } from './database/rows.js';
 
 /** The actor of whatever happens by rule or by the passing of time. */
 export const SYSTEM = { kind: 'system', id: null };
+
+/** The type is written into the query, since a parameter would hide the index of that type from the planner. */
+export const isEventOfType = (type) => sql`events.type = ${sql.lit(type)}`;
 
 const subscribersByType = new Map();
 

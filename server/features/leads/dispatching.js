@@ -4,6 +4,7 @@ import { FOLLOWED_UP_IN_TIME, unmatchedReason } from '../../../domain/dispatch.j
 import { canMove } from '../../../domain/lifecycle.js';
 import { clock } from '../../platform/clock.js';
 import { lockName } from '../../platform/database/transaction.js';
+import { isEventOfType } from '../../platform/events.js';
 import { SYSTEM } from '../../platform/events.js';
 import { wakeJob } from '../../platform/scheduler.js';
 import { reopenLeads } from './closing.js';
@@ -54,7 +55,7 @@ async function countToday({ tx, now }, store) {
   const { count } = await tx
     .selectFrom('events')
     .select((eb) => eb.fn.countAll().as('count'))
-    .where('type', '=', 'lead.dispatched')
+    .where(isEventOfType('lead.dispatched'))
     .where('at', '>=', startOfLocalDay(now, store.timeZone))
     .where('storeId', '=', store.id)
     .executeTakeFirstOrThrow();

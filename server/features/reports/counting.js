@@ -1,26 +1,25 @@
 import { sql } from 'kysely';
 import { pageOf } from '../../platform/database/paging.js';
 import { insertRow, updateRow, whereGiven } from '../../platform/database/rows.js';
-import { lockName, transact } from '../../platform/database/transaction.js';
+import { lockName, transact, tryLockName } from '../../platform/database/transaction.js';
 import { newId } from '../../platform/ids.js';
 import { loadNetwork } from '../accounts/network.js';
-import { factsOfEvent } from './facts.js';
+import { factsOfBatch } from './facts.js';
 import { addToTallies, byQuarterHour } from './tallies.js';
 
 const BATCH = 1000;
+const LOCK = 'report tallies';
 
 /** Turns the oldest uncounted events into facts and tallies them. An event that is noted twice still counts once. */
 async function countBatch(tx, network) {
   const { rows } = await sql`
     with taken as (
-      delete from uncounted_events
-      where event_id = any(array(select event_id from uncounted_events order by event_id limit ${BATCH}))
-      returning event_id
+      delete from uncounted_events where first_id < (select min(first_id) from uncounted_events) + ${sql.lit(BATCH)}
+      returning event_ids
+    ), batch as materialized (
+      select * from events where id = any(array(select unnest(event_ids) from taken))
     ), added as (
-      insert into report_facts (event_id, fact, at, store_id, owner_id, kind, amount)
-      select events.id, facts.fact, events.at, events.store_id, events.owner_id, facts.kind, facts.amount
-      from events, lateral (${factsOfEvent}) as facts
-      where events.id = any(array(select event_id from taken))
+      insert into report_facts (event_id, at, store_id, owner_id, fact, kind, amount) ${factsOfBatch}
       on conflict do nothing
       returning *
     ) ${byQuarterHour(sql.table('added'))}`.execute(tx);
@@ -46,17 +45,15 @@ async function recountBatch(tx, network, { id, storeId, cursor }) {
 }
 
 /** Only the holder of the lock writes facts and tallies. A recount goes first, so it never meets a fact twice. */
-const doNextBatch = (db) =>
-  transact(db, async (tx) => {
-    await lockName(tx, 'report tallies');
-    const network = await loadNetwork(tx);
-    const recount = await tx.selectFrom('reportRecounts').selectAll().orderBy('id').limit(1).executeTakeFirst();
-    await (recount ? recountBatch(tx, network, recount) : countBatch(tx, network));
-  });
+async function doNextBatch(tx) {
+  const network = await loadNetwork(tx);
+  const recount = await tx.selectFrom('reportRecounts').selectAll().orderBy('id').limit(1).executeTakeFirst();
+  await (recount ? recountBatch(tx, network, recount) : countBatch(tx, network));
+}
 
 async function readBacklog(db) {
   const { rows } = await sql`
-    select min(event_id) as first, max(event_id) as last, exists (select from report_recounts) as is_recounting
+    select min(first_id) as first, max(first_id) as last, exists (select from report_recounts) as is_recounting
     from uncounted_events`.execute(db);
   return rows[0];
 }
@@ -67,7 +64,7 @@ export async function catchUp(db) {
   // Events that arrive meanwhile are left to the job, or steady intake would keep the reader waiting.
   const { last } = backlog;
   while (backlog.isRecounting || (backlog.first !== null && backlog.first <= last)) {
-    await doNextBatch(db);
+    await transact(db, (tx) => lockName(tx, LOCK).then(() => doNextBatch(tx)));
     await new Promise(setImmediate);
     backlog = await readBacklog(db);
   }
@@ -80,8 +77,11 @@ export const countEvents = {
   async run({ db }) {
     const { first, last, isRecounting } = await readBacklog(db);
     if (first === null && !isRecounting) return false;
-    await doNextBatch(db);
-    return isRecounting || last - first >= BATCH;
+    return transact(db, async (tx) => {
+      if (!(await tryLockName(tx, LOCK))) return false;
+      await doNextBatch(tx);
+      return isRecounting || last - first >= BATCH;
+    });
   },
 };
 

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
+import { compiledOnce } from '../../platform/database/dialect.js';
+import { isEventOfType as isType } from '../../platform/events.js';
 
 const data = (key) => sql`events.data ->> ${sql.lit(key)}`;
-const isType = (type) => sql`events.type = ${sql.lit(type)}`;
 
 // Read from the records, since erasing a customer empties their events of such details.
 const ofOrder = (column) => sql`(select ${sql.ref(column)} from orders where orders.id = (${data('orderId')})::uuid)`;
@@ -53,12 +54,14 @@ const FACTS = {
   delivery: { when: isType('order.delivered'), kind: ofOrder('model'), amount: ofOrder('total') },
 };
 
-/** The facts of the row of `events` in hand, as a lateral subquery of `(fact, kind, amount)`. */
-export const factsOfEvent = sql.join(
-  Object.entries(FACTS).map(
-    ([name, { when, kind = sql.lit(null), amount = sql.lit(null) }]) => sql`
-      select ${sql.lit(name)} as fact, coalesce((${kind})::text, '') as kind, coalesce((${amount})::numeric, 0) as amount
-      where ${when}`,
+/** The facts of the events in `batch`, as a query of `(id, at, store_id, owner_id, fact, kind, amount)`. */
+export const factsOfBatch = compiledOnce(
+  sql.join(
+    Object.entries(FACTS).map(
+      ([name, { when, kind = sql.lit(null), amount = sql.lit(null) }]) => sql`
+        select id, at, store_id, owner_id, ${sql.lit(name)}, coalesce((${kind})::text, ''), coalesce((${amount})::numeric, 0)
+        from batch as events where ${when}`,
+    ),
+    sql` union all `,
   ),
-  sql` union all `,
 );

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { clock } from '../../platform/clock.js';
 import { mapPage, pageOf } from '../../platform/database/paging.js';
+import { isEventOfType } from '../../platform/events.js';
 import { TO_ADMINS, toUser } from '../notices/audiences.js';
 import { push, pushRefresh } from '../notices/notify.js';
 
@@ -12,7 +13,7 @@ export async function listChanges(db, { table, ...page }) {
     .selectFrom('events')
     .leftJoin('users', 'users.id', 'events.actorId')
     .select(['events.id', 'at', 'data', 'users.name as actorName'])
-    .where('type', '=', 'configuration.changed')
+    .where(isEventOfType('configuration.changed'))
     .where(sql`data ->> 'table' = any(${table ? [table] : RULE_TABLES})`)
     .where(sql`data -> 'before' <> data -> 'after'`);
   return mapPage(await pageOf(changes, page, { by: ['at', 'events.id'] }), ({ data, ...change }) => ({

@@ -12,7 +12,7 @@ const QUEUES = {
   sms: () => [sql`sms_messages where due_at is not null`, 'dueAt'],
   webhooks: () => [sql`webhook_deliveries where state = 'pending'`, 'at'],
   imports: () => [sql`lead_imports where due_at is not null`, 'dueAt'],
-  report_counts: () => [sql`uncounted_events join events on events.id = event_id`, 'at'],
+  report_counts: () => [sql`uncounted_events join events on events.id = any(event_ids)`, 'at'],
 };
 
 /** Queues are rows, so every machine reports the same figures for them. */

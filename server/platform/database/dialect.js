@@ -41,7 +41,7 @@ const statementNames = new Map();
 /** A named statement is parsed once a connection. A search is not named: its best plan depends on what is typed. */
 function nameOf(text, values) {
   if (statementNames.has(text)) return statementNames.get(text);
-  const mayBeSeveral = values.length === 0 && !text.startsWith('select');
+  const mayBeSeveral = values.length === 0 && !/^\s*(select|with) /.test(text);
   if (mayBeSeveral || statementNames.size >= MOST_PREPARED || / (i?like|@@) /.test(text)) return undefined;
   return statementNames.set(text, `s${statementNames.size}`).get(text);
 }

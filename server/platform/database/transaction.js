@@ -38,3 +38,9 @@ export function signalAfterCommit(tx, topic, message) {
 
 /** Waits for the transactions that hold the same name, for a rule that no single row can guard. */
 export const lockName = (tx, name) => sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(tx);
+
+/** Takes the name only if no other transaction holds it, and says whether it did. */
+export async function tryLockName(tx, name) {
+  const { rows } = await sql`select pg_try_advisory_xact_lock(hashtextextended(${name}, 0)) as is_taken`.execute(tx);
+  return rows[0].isTaken;
+}
