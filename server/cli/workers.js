@@ -3,11 +3,11 @@ import { gatherMetricsForWorkers } from '../platform/metrics.js';
 import { onStop } from './stopping.js';
 
 const RESTART_DELAY_MS = 1000;
-// By default V8 and malloc each keep spare memory as if the process had the machine to itself.
-const HEAP_LIMITS = ['--max-semi-space-size=16', '--heap-growing-percent=70'];
+// By default V8 and malloc each take spare memory and threads as if the process had the machine to itself.
+const SHARING_FLAGS = ['--max-semi-space-size=16', '--heap-growing-percent=70', '--no-parallel-scavenge'];
 const MALLOC_SETTINGS = { MALLOC_ARENA_MAX: '2' };
-// V8 can take a busy moment's rows for long-lived, and a worker that did was a third slower from then on.
-const V8_FLAGS = [...HEAP_LIMITS, '--no-allocation-site-pretenuring'];
+// V8 can take a busy moment's rows for long-lived, and a worker that does is a fifth slower from then on.
+const V8_FLAGS = [...SHARING_FLAGS, '--no-allocation-site-pretenuring'];
 
 /** Keeps `count` API processes running. */
 export function superviseWorkers(count) {
