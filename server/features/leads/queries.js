@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { OPEN_STATUSES } from '../../../domain/lifecycle.js';
 import { clock } from '../../platform/clock.js';
 import { cachedConfiguration } from '../../platform/database/configuration.js';
-import { compiledOnce } from '../../platform/database/dialect.js';
+import { compiledOnce, plannedEachTime } from '../../platform/database/dialect.js';
 import { pageOf } from '../../platform/database/paging.js';
 import { asIsoText, isAny, whereGiven } from '../../platform/database/rows.js';
 import { inScope, visible } from '../accounts/scope.js';
@@ -136,7 +136,8 @@ export async function listLeads(db, caller, { q, status, tag, view, pool, limit,
   let leads = whereGiven(listedLeads(db, caller), exact);
   if (status) leads = leads.where(caller.role === 'admin' ? hasStatusAnywhere(status) : sql`leads.status = ${status}`);
   if (pool) leads = leads.where(isInPool);
-  if (view) leads = leads.where(VIEWS[view]());
+  // Only with today's time in hand does the planner know how few leads are overdue.
+  if (view) leads = leads.where(view === 'overdue' ? plannedEachTime(VIEWS.overdue()) : VIEWS[view]());
   // The first condition lets the planner use the index, which leaves out leads with no tags.
   if (tag) leads = leads.where(sql`tags <> '{}' and tags @> array[${tag}::text]`);
   if (q) leads = leads.where(await matchesSearch(db, caller, q));

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { phoneSearchDigits } from '../../../domain/phone.js';
 import { fold } from '../../../domain/text.js';
+import { plannedEachTime } from '../../platform/database/dialect.js';
 import { loadNetwork } from '../accounts/network.js';
 
 /** As in the SQL function `fragments_of`, which the index holds. */
@@ -43,7 +44,7 @@ export async function matchesSearch(db, caller, text) {
 
   // A short word finds so many leads that it only slows the index where there is a longer one.
   const fragments = (words.some(isLong) ? words.filter(isLong) : words).flatMap(fragmentsOf).join(' & ');
-  return sql`${isMatch} and fragments_of(search) @@ ${fragments}::tsquery`;
+  return plannedEachTime(sql`${isMatch} and fragments_of(search) @@ ${fragments}::tsquery`);
 }
 
 /** New entries wait in a list that every search reads through, and PostgreSQL files them only at 4 MB. */

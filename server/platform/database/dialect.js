@@ -2,6 +2,7 @@ import { PostgresDialect, PostgresQueryCompiler, sql } from 'kysely';
 
 const MOST_PREPARED = 400;
 const PLANS_LAST_MS = 5000;
+const UNPREPARED = '/* planned each time */';
 
 function memoised(convert) {
   const known = new Map();
@@ -38,11 +39,14 @@ function withRecords({ command, rowCount, fields, rows = [] }) {
 
 const statementNames = new Map();
 
-/** A named statement is parsed once a connection. A search is not named: its best plan depends on what is typed. */
+/** Marks a condition whose best plan depends on its values, such as a search. Its query is never prepared. */
+export const plannedEachTime = (condition) => sql`${condition} ${sql.raw(UNPREPARED)}`;
+
+/** A named statement is parsed once a connection. */
 function nameOf(text, values) {
   if (statementNames.has(text)) return statementNames.get(text);
   const mayBeSeveral = values.length === 0 && !/^\s*(select|with) /.test(text);
-  if (mayBeSeveral || statementNames.size >= MOST_PREPARED || / (i?like|@@) /.test(text)) return undefined;
+  if (mayBeSeveral || statementNames.size >= MOST_PREPARED || text.includes(UNPREPARED)) return undefined;
   return statementNames.set(text, `s${statementNames.size}`).get(text);
 }
 

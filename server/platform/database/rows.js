@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { distinct } from '../collections.js';
+import { plannedEachTime } from './dialect.js';
 import { recordset } from './recordset.js';
 
 /** An insert of all the records, to which `onConflict` or `returning` can be added. Missing fields become null. */
@@ -29,7 +30,8 @@ export async function updateRows(db, table, records, fields) {
 export const isAny = (column, values) => sql`${sql.ref(column)} = any(${values})`;
 
 /** `column` holds `text` anywhere, with no character of `text` acting as a wildcard. */
-export const containsText = (column, text) => sql`${sql.ref(column)} like ${`%${text.replace(/[\\%_]/g, '\\$&')}%`}`;
+export const containsText = (column, text) =>
+  plannedEachTime(sql`${sql.ref(column)} like ${`%${text.replace(/[\\%_]/g, '\\$&')}%`}`);
 
 /** A time as the API writes it. It never becomes a Date, which for a page of rows is a tenth of the work. */
 export const asIsoText = (column) => sql`${sql.ref(column)}::timestamp`;
