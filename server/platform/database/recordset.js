@@ -43,13 +43,19 @@ function columnOf(records, field, { write, countsRows }) {
 
 const plans = new Map();
 
+/** The SQL of `recordset` in `fragments`, which are the same object for the same fields, and the `parameters` between. */
+export function recordsetParts(table, records, fields) {
+  const key = `${table} ${fields.join()}`;
+  const { fragments, columns } = plans.get(key) ?? plans.set(key, planOf(table, fields)).get(key);
+  const sent = fields.map((field, index) => columnOf(records, field, columns[index]));
+  return { fragments, parameters: [...sent.map(({ shared }) => shared), ...sent.map(({ list }) => list)] };
+}
+
 /**
  * A query that gives `fields` of the records, typed as the table's columns. Values go by column, so any number
  * of records is the same statement, and PostgreSQL reads them three times as fast as rows of JSON.
  */
 export function recordset(table, records, fields) {
-  const key = `${table} ${fields.join()}`;
-  const { fragments, columns } = plans.get(key) ?? plans.set(key, planOf(table, fields)).get(key);
-  const sent = fields.map((field, index) => columnOf(records, field, columns[index]));
-  return sql(fragments, ...sent.map(({ shared }) => shared), ...sent.map(({ list }) => list));
+  const { fragments, parameters } = recordsetParts(table, records, fields);
+  return sql(fragments, ...parameters);
 }

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { distinct } from '../collections.js';
 import { plannedEachTime } from './dialect.js';
-import { recordset } from './recordset.js';
+import { recordset, recordsetParts } from './recordset.js';
 
 /** An insert of all the records, to which `onConflict` or `returning` can be added. Missing fields become null. */
 export function insertQuery(db, table, records, fields = Object.keys(records[0])) {
@@ -11,8 +11,14 @@ export function insertQuery(db, table, records, fields = Object.keys(records[0])
     .expression(recordset(table, records, fields));
 }
 
-export async function insertRows(db, table, records, fields) {
-  if (records.length > 0) await insertQuery(db, table, records, fields).execute();
+const compiledInserts = new WeakMap();
+
+/** Each statement is compiled once, since for a few rows that is most of the work. */
+export async function insertRows(db, table, records, fields = Object.keys(records[0] ?? {})) {
+  if (records.length === 0) return;
+  const { fragments, parameters } = recordsetParts(table, records, fields);
+  if (!compiledInserts.has(fragments)) compiledInserts.set(fragments, insertQuery(db, table, [], fields).compile());
+  await db.executeQuery({ ...compiledInserts.get(fragments), parameters });
 }
 
 /** Writes `fields` of each record to the row with its id. */
