@@ -2,13 +2,12 @@ import { sql } from 'kysely';
 import { OPEN_STATUSES } from '../../../domain/lifecycle.js';
 import { clock } from '../../platform/clock.js';
 import { cachedConfiguration } from '../../platform/database/configuration.js';
-import { compiledOnce, plannedEachTime } from '../../platform/database/dialect.js';
+import { compiledOnce } from '../../platform/database/dialect.js';
 import { pageOf } from '../../platform/database/paging.js';
-import { asIsoText, isAny, whereGiven } from '../../platform/database/rows.js';
+import { asIsoText, isAny } from '../../platform/database/rows.js';
 import { inScope, visible } from '../accounts/scope.js';
 import { loadRulebook } from '../rules/rulebook.js';
 import { currentLeadId } from './lead-rows.js';
-import { matchesSearch } from './search.js';
 
 const LISTED = [
   'id',
@@ -96,14 +95,6 @@ export const leadsInScope = (query, caller) =>
 
 const isOpenLead = isAny('leads.status', OPEN_STATUSES);
 const isInPool = sql`leads.store_id is null and ${isOpenLead}`;
-/**
- * Stores and the pool each have their own index by status, and only this spelling lets the planner use both.
- * With a parameter it would keep a common status's plan, and read every lead to find a rare one.
- */
-function hasStatusAnywhere(status) {
-  const hasStatus = sql`leads.status = ${sql.lit(status)}`;
-  return sql`(leads.store_id is null and ${hasStatus} or leads.store_id is not null and ${hasStatus})`;
-}
 export const firstUnmetDeadline = sql`coalesce(leads.overdue_since, leads.next_follow_up_at)`;
 
 /** Named sets of leads. Home counts them and the list shows them, so the two always agree. */
@@ -123,25 +114,18 @@ export const VIEWS = {
       and (leads.overdue_since is not null or leads.next_follow_up_at <= ${now})`,
 };
 
+/** The views that depend on the clock. */
+export const TIMED_VIEWS = ['untouched', 'overdue'];
+
 /** The leads that the caller may see, with the fields of a list row but for those of `withNames`. */
 export const listedLeads = (db, caller) => leadsInScope(selectListed(db), caller);
 
+export const NEWEST_FIRST = { by: ['leads.createdAt', 'leads.id'] };
+
 /** A page of `listedLeads`, newest first. */
 export async function pageOfLeads(db, caller, leads, paging) {
-  const page = await pageOf(leads, paging, { by: ['leads.createdAt', 'leads.id'] });
+  const page = await pageOf(leads, paging, NEWEST_FIRST);
   return { ...page, items: await withNames(db, caller, page.items) };
-}
-
-export async function listLeads(db, caller, { q, status, tag, view, pool, limit, cursor, ...exact }) {
-  let leads = whereGiven(listedLeads(db, caller), exact);
-  if (status) leads = leads.where(caller.role === 'admin' ? hasStatusAnywhere(status) : sql`leads.status = ${status}`);
-  if (pool) leads = leads.where(isInPool);
-  // Only with today's time in hand does the planner know how few leads are overdue.
-  if (view) leads = leads.where(view === 'overdue' ? plannedEachTime(VIEWS.overdue()) : VIEWS[view]());
-  // The first condition lets the planner use the index, which leaves out leads with no tags.
-  if (tag) leads = leads.where(sql`tags <> '{}' and tags @> array[${tag}::text]`);
-  if (q) leads = leads.where(await matchesSearch(db, caller, q));
-  return pageOfLeads(db, caller, leads, { limit, cursor });
 }
 
 /** One lead in full, answering 404 or 403 unless the caller may see it. A merged lead's id gives its survivor. */

@@ -20,7 +20,8 @@ import { editLead } from './editing.js';
 import { enterLead } from './entry.js';
 import { listFollowUps, logFollowUp, readFollowUp } from './follow-ups.js';
 import { changeLeads } from './lead-batch.js';
-import { listLeads, readLead, VIEWS } from './queries.js';
+import { listLeads } from './listing.js';
+import { readLead, VIEWS } from './queries.js';
 import { KEPT } from './queued.js';
 import { readTimeline } from './timeline.js';
 

@@ -10,8 +10,8 @@ pg.types.setTypeParser(NUMERIC, Number);
 pg.types.setTypeParser(DATE, String);
 // V8 reads the usual form itself, several times faster than the driver.
 pg.types.setTypeParser(TIMESTAMPTZ, (text) => (ORDINARY_INSTANT.test(text) ? new Date(text) : parseAnyInstant(text)));
-// No column lacks a zone. This is `asIsoText`, and every connection is in UTC.
+// No column lacks a zone. This is `asIsoText`, and every connection is in UTC. PostgreSQL drops trailing zeros.
 pg.types.setTypeParser(
   TIMESTAMP,
-  (text) => `${text.slice(0, 10)}T${text.slice(11, 19)}.${text.slice(20, 23).padEnd(3, '0')}Z`,
+  (text) => `${text.slice(0, 10)}T${text.slice(11, 23) + '.000Z'.slice(Math.min(4, text.length - 19))}`,
 );
