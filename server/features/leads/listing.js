@@ -15,9 +15,16 @@ function hasStatusAnywhere(status) {
   return sql`(leads.store_id is null and ${hasStatus} or leads.store_id is not null and ${hasStatus})`;
 }
 
+/**
+ * Only the index by status gives this order, which a plain `=` would let the planner drop. With few stores it would
+ * then read every lead to find a rare status.
+ */
+const ofStatusInStore = (leads, status) =>
+  leads.where(sql`leads.status = any(array[${status}::text])`).orderBy('leads.status', 'desc');
+
 function filteredLeads(db, caller, { status, view, pool, tag, ...exact }) {
   let leads = whereGiven(listedLeads(db, caller), exact);
-  if (status) leads = leads.where(caller.role === 'admin' ? hasStatusAnywhere(status) : sql`leads.status = ${status}`);
+  if (status) leads = caller.role === 'admin' ? leads.where(hasStatusAnywhere(status)) : ofStatusInStore(leads, status);
   if (pool) leads = leads.where(VIEWS.pool());
   // Only with the time in hand does the planner know how few leads are past it.
   if (view) leads = leads.where(TIMED_VIEWS.includes(view) ? plannedEachTime(VIEWS[view]()) : VIEWS[view]());
